@@ -1,0 +1,13 @@
+import { Command } from "commander";
+import { withoutQuery } from "../errors";
+import { accountCommands } from "./accounts";
+
+const program = new Command("admin").description(
+  "Administer a Picture Step By Step server"
+);
+
+accountCommands(program);
+
+await program
+  .parseAsync()
+  .catch((error: Error) => program.error(withoutQuery(error).message));

@@ -1,0 +1,62 @@
+import { fastifyCors } from "@fastify/cors";
+import { fastifyHelmet } from "@fastify/helmet";
+import { fastify } from "fastify";
+import {
+  serializerCompiler,
+  type ZodTypeProvider,
+} from "fastify-type-provider-zod";
+import type { z } from "zod";
+import { requireSignIn } from "./auth/authenticate";
+import { authRoutes } from "./auth/routes";
+import { createTokenService } from "./auth/tokens";
+import type { App, Context, ServerOptions } from "./context";
+import { ApiError, describeInvalid } from "./errors";
+import { replyWithError } from "./http/error-reply";
+import { privateLogger } from "./http/logging";
+import { statusRoutes } from "./http/status-routes";
+
+/** Each group has a scope of its own, so the plugins that it registers reach no other. */
+const routeGroups: ((app: App, context: Context) => void | Promise<void>)[] = [
+  statusRoutes,
+  authRoutes,
+];
+
+/** Builds the API on a migrated database, which stays the caller's to close. */
+export async function buildServer(options: ServerOptions): Promise<App> {
+  const context = {
+    ...options,
+    tokens: await createTokenService(options.jwtSecret),
+  };
+  const app = fastify({
+    logger: options.logger && privateLogger(options.logger),
+    trustProxy: options.trustProxy,
+    frameworkErrors: replyWithError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input);
+    return error ?
+        { error: new ApiError("bad_request", describeInvalid(error)) }
+      : { value: data };
+  });
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError("not_found", "There is no such route");
+  });
+
+  app.register(fastifyHelmet);
+  if (options.corsOrigins) {
+    app.register(fastifyCors, {
+      origin: options.corsOrigins,
+      methods: ["GET", "POST", "PATCH", "DELETE"],
+      maxAge: 3600,
+    });
+  }
+  app.register(async (api: App) => {
+    requireSignIn(api, context);
+    for (const routes of routeGroups)
+      api.register(async (scope: App) => routes(scope, context));
+  });
+  return app;
+}
