@@ -10,21 +10,17 @@ const folder = path.join(__dirname, "../../src/assets");
 
 // The mark is the familiar picture symbol with stairs for its mountain, 100 units wide.
 const card = `<rect width="100" height="100" rx="20"/>`;
-const view = `<rect x="9" y="9" width="82" height="82" rx="11"/>`;
-const sun = `<circle cx="32" cy="32" r="12.5"/>`;
-const stairs = `<path d="M20 95V78q0-4 4-4H41V59q0-4 4-4H62V40q0-4 4-4H95V95Z"/>`;
+const view = `<path d="M20 9H80a11 11 0 0 1 11 11V36H68q-4 0-4 4V55H41q-4 0-4 4V74H9V20A11 11 0 0 1 20 9Z"/>`;
+const sun = `<circle cx="30.5" cy="30.5" r="12.5"/>`;
 
 function filled(color: string, shape: string): string {
   return `<g fill="${color}">${shape}</g>`;
 }
 
 function mark(frame: string, sky: string, sunlight: string): string {
-  return [
-    filled(frame, card),
-    filled(sky, view),
-    filled(frame, stairs),
-    filled(sunlight, sun),
-  ].join("");
+  return [filled(frame, card), filled(sky, view), filled(sunlight, sun)].join(
+    ""
+  );
 }
 
 const coloured = mark(light.blue, light.paper, light.amber);
