@@ -45,10 +45,10 @@ function eachScheduled(
     const start = Math.floor(clock / DAY);
     const until =
       details === event ? Infinity : dayNumber(event.earlier[index].until);
-    const end =
-      repeat.kind === "none" ? start
-      : endDate ? dayNumber(endDate)
-      : Infinity;
+    const end = Math.min(
+      repeat.kind === "none" ? start : Infinity,
+      endDate ? dayNumber(endDate) : Infinity
+    );
     const last = Math.min(first + days.length - 1, until, end);
     for (let day = Math.max(next, start); day <= last; day++) {
       if (

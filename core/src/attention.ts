@@ -1,0 +1,51 @@
+// There is no push service, so this is how a support person learns that a client needs them.
+import type { Client } from "./api/accounts";
+import { DAY } from "./days";
+import { statusOf, type TrackedOccurrence } from "./status";
+import { toLocal } from "./zones";
+
+const RUNNING_OUT = 2 * DAY;
+
+export type Concern =
+  | "signedOut"
+  | "remindersOff"
+  | "remindersRanOut"
+  | "remindersRunningOut"
+  | "missed"
+  | "otherZone"
+  | "notOnPhone";
+
+export type ClientFacts = {
+  client: Client;
+  today: TrackedOccurrence[];
+  /** The zones that the client's coming events keep their times in. */
+  eventZones: string[];
+  /** Whether the support person's own phone still holds edits for this client. */
+  hasUnsent: boolean;
+};
+
+/** What needs attention, gravest first. */
+export function concernsOf(
+  { client, today, eventZones, hasUnsent }: ClientFacts,
+  now: number
+): Concern[] {
+  const { phone, tz } = client;
+  const runsOutAt =
+    phone?.remindersRunOutAt ? Date.parse(phone.remindersRunOutAt) : Infinity;
+  // A full calendar never has more than a few days scheduled, so half of them must be used up too.
+  const isHalfUsed =
+    phone !== null && now - Date.parse(phone.lastSeenAt) > runsOutAt - now;
+  const found: Record<Concern, boolean> = {
+    signedOut: !phone,
+    remindersOff: phone?.remindersAllowed === false,
+    remindersRanOut: runsOutAt <= now,
+    remindersRunningOut:
+      runsOutAt > now && runsOutAt - now < RUNNING_OUT && isHalfUsed,
+    missed: today.some((occurrence) => statusOf(occurrence, now) === "missed"),
+    otherZone:
+      tz !== null &&
+      eventZones.some((zone) => toLocal(now, zone) !== toLocal(now, tz)),
+    notOnPhone: phone !== null && (hasUnsent || !phone.upToDate),
+  };
+  return (Object.keys(found) as Concern[]).filter((concern) => found[concern]);
+}
