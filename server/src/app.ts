@@ -14,11 +14,13 @@ import { ApiError, describeInvalid } from "./errors";
 import { replyWithError } from "./http/error-reply";
 import { privateLogger } from "./http/logging";
 import { statusRoutes } from "./http/status-routes";
+import { syncRoutes } from "./sync/routes";
 
 /** Each group has a scope of its own, so the plugins that it registers reach no other. */
 const routeGroups: ((app: App, context: Context) => void | Promise<void>)[] = [
   statusRoutes,
   authRoutes,
+  syncRoutes,
 ];
 
 /** Builds the API on a migrated database, which stays the caller's to close. */

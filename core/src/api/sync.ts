@@ -1,7 +1,7 @@
 import { z } from "zod";
 import * as field from "../fields";
 import { limits } from "../limits";
-import type { TypedRecord } from "../records";
+import { recordTypes, type TypedRecord } from "../records";
 
 /** What a phone tells support persons about its own reminders. */
 const reminderReportSchema = z.object({
@@ -18,30 +18,50 @@ export const syncRequestSchema = z.object({
   reminders: reminderReportSchema.optional(),
 });
 
+const changeResultSchema = z.object({
+  rev: z.string(),
+  status: z.enum(["applied", "conflict", "rejected"]),
+  message: z.string().optional(),
+});
+
+export const syncReplySchema = z.object({
+  cursor: z.string(),
+  more: z.boolean(),
+  changes: z.array(
+    z.object({
+      type: z.enum(recordTypes),
+      rev: z.string(),
+      record: z.looseObject({}),
+    })
+  ),
+  /** In the order sent. Changes past the last result were not judged and must be sent again. */
+  results: z.array(changeResultSchema),
+  /** Whose records the caller may hold. */
+  owners: z.array(z.string()),
+  /** The `updatedAt` of `GET /account`, so that a phone fetches it only when it changed. */
+  accountUpdatedAt: z.string(),
+  /** The cursor predates a restore: this reply starts over, and the phone sends back what it lacks. */
+  restored: z.boolean(),
+});
+
 export type ReminderReport = z.infer<typeof reminderReportSchema>;
 
 export type ReceivedChange = TypedRecord & { rev: string };
-export type SentChange = ReceivedChange & { baseRev: string | null };
+export type SentChange = ReceivedChange & {
+  baseRev: string | null;
+  /**
+   * The server had this version before a restore, and the phone holds no conflict for its record.
+   * If it wins, the backup's version was knowingly replaced and is not kept as a conflict.
+   */
+  sentBack?: boolean;
+};
 
 export type SyncRequest = Omit<z.infer<typeof syncRequestSchema>, "changes"> & {
   changes: SentChange[];
 };
 
-export type ChangeResult = {
-  rev: string;
-  status: "applied" | "conflict" | "rejected";
-  message?: string;
-};
+export type ChangeResult = z.infer<typeof changeResultSchema>;
 
-export type SyncReply = {
-  cursor: string;
-  more: boolean;
+export type SyncReply = Omit<z.infer<typeof syncReplySchema>, "changes"> & {
   changes: ReceivedChange[];
-  results: ChangeResult[];
-  /** Whose records the caller may hold. */
-  owners: string[];
-  /** The `updatedAt` of `GET /account`, so that a phone fetches it only when it changed. */
-  accountUpdatedAt: string;
-  /** The cursor predates a restore: this reply starts over, and the phone sends back what it lacks. */
-  restored: boolean;
 };

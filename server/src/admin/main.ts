@@ -1,12 +1,14 @@
 import { Command } from "commander";
 import { withoutQuery } from "../errors";
 import { accountCommands } from "./accounts";
+import { syncCommands } from "./sync";
 
 const program = new Command("admin").description(
   "Administer a Picture Step By Step server"
 );
 
 accountCommands(program);
+syncCommands(program);
 
 await program
   .parseAsync()

@@ -62,6 +62,8 @@ export const phones = pgTable(
     /** The number of the newest refresh token that was used; older ones are spent. */
     generation: integer().notNull().default(0),
     lastSeenAt: timestamp(instant).notNull().defaultNow(),
+    /** The zone that this phone last reported. */
+    tz: text(),
     remindersAllowed: boolean(),
     remindersRunOutAt: timestamp(instant),
     /** How far the phone has pulled its own account's changes. */

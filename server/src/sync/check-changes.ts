@@ -1,0 +1,83 @@
+import type { ChangeResult, SentChange } from "@picture-steps/core/api/sync";
+import { toIso } from "@picture-steps/core/days";
+import * as field from "@picture-steps/core/fields";
+import { recordSchemas, recordTypes } from "@picture-steps/core/records";
+import { mapValues } from "es-toolkit";
+import { z } from "zod";
+import { describeInvalid } from "../errors";
+
+/** A valid change. Its `record` is tidied for storing, and `asSent` is what the phone holds. */
+export type CheckedChange = SentChange & { asSent: unknown };
+
+const envelopeSchema = z.compile(
+  z.object({
+    type: z.enum(recordTypes),
+    rev: field.id,
+    baseRev: field.id.nullable(),
+    sentBack: z.boolean().optional(),
+    record: z.unknown(),
+  })
+);
+
+const schemas = mapValues(recordSchemas, (schema) => z.compile(schema));
+
+/** Whatever a malformed change can be answered by. */
+const revSchema = z.object({ rev: z.string() }).catch({ rev: "" });
+
+const timeFields = [
+  "updatedAt",
+  "startedAt",
+  "finishedAt",
+  "submittedAt",
+] as const;
+
+/** Cuts times from the future to now, and writes all as they will be read back. */
+function settleTimes(
+  record: Partial<Record<(typeof timeFields)[number], string | null>>,
+  now: string
+): void {
+  for (const name of timeFields) {
+    const sent = record[name];
+    if (!sent) continue;
+    const time = sent.length === now.length ? sent : toIso(Date.parse(sent));
+    record[name] = time < now ? time : now;
+  }
+}
+
+export function rejected(rev: string, message: string): ChangeResult {
+  return { rev, status: "rejected", message };
+}
+
+export function isChange(
+  entry: CheckedChange | ChangeResult
+): entry is CheckedChange {
+  return "record" in entry;
+}
+
+/** Gives each input as a valid change, or as its rejection. */
+export function checkChanges(
+  inputs: unknown[],
+  now: string
+): (CheckedChange | ChangeResult)[] {
+  // An edit that follows a rejected one takes over its base, or the phone would conflict with itself.
+  const rejections = new Map<string | null, { baseRev: string | null }>();
+
+  return inputs.map((input) => {
+    const envelope = envelopeSchema.safeParse(input);
+    if (envelope.error) {
+      return rejected(
+        revSchema.parse(input).rev,
+        describeInvalid(envelope.error)
+      );
+    }
+    const { type, rev, sentBack, record: asSent } = envelope.data;
+    const { baseRev } = rejections.get(envelope.data.baseRev) ?? envelope.data;
+    const { data: record, error } = schemas[type].safeParse(asSent);
+    if (error) {
+      rejections.set(rev, { baseRev });
+      return rejected(rev, describeInvalid(error));
+    }
+    settleTimes(record, now);
+    return { type, rev, baseRev, sentBack, record, asSent } as CheckedChange;
+  });
+}

@@ -1,0 +1,59 @@
+import type {
+  SyncReply,
+  syncRequestSchema,
+} from "@picture-steps/core/api/sync";
+import type { z } from "zod";
+import type { Caller } from "../auth/tokens";
+import type { Database } from "../db/connection";
+import { readCursor, writeCursor } from "./cursor";
+import { pull } from "./pull";
+import { push, type Pushed } from "./push";
+import { notePhone, readStanding } from "./standing";
+
+/** Takes a phone's changes and answers with the ones that it lacks, as a `SyncReply` in JSON. */
+export async function exchange(
+  db: Database,
+  caller: Caller,
+  { since, changes, tz, reminders }: z.infer<typeof syncRequestSchema>
+): Promise<string> {
+  const standing = await readStanding(db, caller.phoneId);
+  const acknowledged = since === null ? {} : readCursor(since, standing);
+  const restored = acknowledged === null;
+  const from = acknowledged ?? {};
+  await notePhone(db, caller, standing, {
+    tz,
+    reminders,
+    pulledSeq: from[caller.accountId] ?? 0,
+  });
+
+  // After a restore, changes may rest on revs that are gone. They wait until those are sent back.
+  const taken = restored ? [] : changes;
+  const { results, outcomes, owners }: Pushed =
+    taken.length > 0 ?
+      await push(db, caller, standing.owners, taken)
+    : { results: [], outcomes: [], owners: standing.owners };
+
+  const page = await pull(
+    db,
+    owners,
+    from,
+    outcomes.map(({ version }) => version)
+  );
+  const corrections = outcomes
+    .filter(({ asSent }) => !asSent || since === null)
+    .map(({ version: { type, rev, record } }) =>
+      JSON.stringify({ type, rev, record })
+    );
+
+  const rest: Omit<SyncReply, "changes"> = {
+    cursor: writeCursor(standing.restoreId, page.positions),
+    more:
+      results.length < taken.length ||
+      owners.some(({ access, seq }) => page.positions[access] !== seq),
+    results,
+    owners: owners.map(({ id }) => id),
+    accountUpdatedAt: standing.accountUpdatedAt.toISOString(),
+    restored,
+  };
+  return `{"changes":[${page.changes.concat(corrections).join()}],${JSON.stringify(rest).slice(1)}`;
+}

@@ -1,0 +1,161 @@
+// The part of the database that one request's changes touch, held in memory while they are judged.
+import { limits } from "@picture-steps/core/limits";
+import type { RecordType } from "@picture-steps/core/records";
+import type { Transaction } from "../db/connection";
+import type { CheckedChange } from "./check-changes";
+import { conflictRef, isPlanned } from "./conflicts";
+import { recordSql } from "./record-sql";
+import { byType, type Locks, saveVersions, type Version } from "./store";
+
+type RecordRef = {
+  type: RecordType;
+  record: { id: string; ownerId: string };
+  rev?: string;
+};
+
+export type Verdict = { status: "applied" | "conflict"; sentBy: string | null };
+
+export type Ledger = {
+  locks: Locks;
+  /** By `recordKey`. */
+  current: Map<string, Version>;
+  /** The request's revs that have been judged, now or earlier, by `revKey`. */
+  verdicts: Map<string, Verdict>;
+  /** The versions that lost or were replaced during this request. */
+  past: { version: Version; status: Verdict["status"] }[];
+  /** The first change whose record did not fit in memory. It and the rest wait for the next request. */
+  firstDeferred?: CheckedChange;
+};
+
+const MAX_LOADED_BYTES = 2 * limits.requestBytes;
+
+export function recordKey({ type, record }: RecordRef): string {
+  return type + record.id + record.ownerId;
+}
+
+export function revKey(ref: RecordRef): string {
+  return ref.rev + recordKey(ref);
+}
+
+/** Pairs each ref whose record exists with the columns selected from `stored` and `sent`. */
+async function lookUp<Row>(
+  tx: Transaction,
+  refs: RecordRef[],
+  columns: (type: RecordType) => string
+): Promise<[RecordRef, Row][]> {
+  const found: [RecordRef, Row][] = [];
+  for (const [type, group] of byType(refs)) {
+    const sent = group.map(({ record: { id, ownerId }, rev }, index) => ({
+      index,
+      id,
+      ownerId,
+      rev,
+    }));
+    const { rows } = await tx.$client.query<Row & { index: number }>(
+      `select sent.index, ${columns(type)}
+       from json_to_recordset($1) as sent(index integer, id uuid, "ownerId" uuid, rev uuid),
+       -- The limit keeps this a probe of the key, whatever the planner believes of the table's size.
+       lateral (select * from ${recordSql[type].table}
+                where id = sent.id and owner_id = sent."ownerId" limit 1) stored`,
+      [JSON.stringify(sent)]
+    );
+    for (const row of rows) found.push([group[row.index], row]);
+  }
+  return found;
+}
+
+function sizeAndVerdict(type: RecordType): string {
+  return `stored.bytes, (
+    select row_to_json(verdict) from (
+      select 'applied' as status, stored.sent_by as "sentBy" where stored.rev = sent.rev
+      union all
+      select status, sent_by from past_revs
+      where (owner_id, rev, record_id, type) = (sent."ownerId", sent.rev, sent.id, '${type}')
+    ) verdict
+  ) as verdict`;
+}
+
+function wholeVersion(type: RecordType): string {
+  return `'${type}' as type, stored.rev, stored.seq::float8, stored.sent_by as "sentBy",
+    ${recordSql[type].record} as record`;
+}
+
+/** A change's own record, and the conflict that its base may have left. */
+function touchedBy(change: CheckedChange): RecordRef[] {
+  return isPlanned(change) && change.baseRev ?
+      [change, conflictRef(change, change.baseRev)]
+    : [change];
+}
+
+/** Of an owner who is not among the `locks`, it reads verdicts and no records. */
+export async function loadLedger(
+  tx: Transaction,
+  locks: Locks,
+  changes: CheckedChange[]
+): Promise<Ledger> {
+  const sizes = new Map<string, number>();
+  const verdicts = new Map<string, Verdict>();
+  const existing = await lookUp<{ bytes: number; verdict: Verdict | null }>(
+    tx,
+    changes.flatMap(touchedBy),
+    sizeAndVerdict
+  );
+  for (const [ref, { bytes, verdict }] of existing) {
+    if (locks.has(ref.record.ownerId)) sizes.set(recordKey(ref), bytes);
+    if (verdict) verdicts.set(revKey(ref), verdict);
+  }
+
+  const { refs, firstDeferred } = whatFits(changes, sizes);
+  const versions = await lookUp<Version>(tx, refs, wholeVersion);
+  const current = new Map(
+    versions.map(([ref, version]) => [recordKey(ref), version])
+  );
+  return { locks, current, verdicts, past: [], firstDeferred };
+}
+
+/** Small changes can name large records, so the size of a request does not bound its memory. */
+function whatFits(
+  changes: CheckedChange[],
+  sizes: Map<string, number>
+): { refs: RecordRef[]; firstDeferred?: CheckedChange } {
+  const refs = new Map<string, RecordRef>();
+  let total = 0;
+  for (const change of changes) {
+    if (total > MAX_LOADED_BYTES)
+      return { refs: [...refs.values()], firstDeferred: change };
+    for (const ref of touchedBy(change)) {
+      const key = recordKey(ref);
+      const bytes = sizes.get(key);
+      if (bytes === undefined || refs.has(key)) continue;
+      refs.set(key, ref);
+      total += bytes;
+    }
+  }
+  return { refs: [...refs.values()] };
+}
+
+export async function saveLedger(
+  tx: Transaction,
+  { locks, current, past }: Ledger
+): Promise<void> {
+  await saveVersions(
+    tx,
+    locks,
+    [...current.values()].filter(({ seq }) => seq === undefined)
+  );
+  if (past.length === 0) return;
+  const rows = past.map(
+    ({ version: { type, rev, sentBy, record }, status }) => ({
+      owner_id: record.ownerId,
+      rev,
+      record_id: record.id,
+      type,
+      status,
+      sent_by: sentBy,
+    })
+  );
+  await tx.$client.query(
+    "insert into past_revs select * from json_populate_recordset(null::past_revs, $1)",
+    [JSON.stringify(rows)]
+  );
+}

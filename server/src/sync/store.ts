@@ -1,0 +1,103 @@
+import { randomUUID } from "node:crypto";
+import type { ReceivedChange } from "@picture-steps/core/api/sync";
+import {
+  type RecordOf,
+  type RecordType,
+  recordTypes,
+  type TypedRecord,
+} from "@picture-steps/core/records";
+import type { Database, Transaction } from "../db/connection";
+import { fromEveryTable, recordSql } from "./record-sql";
+
+/** One version of a record. It has a `seq` once it is saved. */
+export type Version = ReceivedChange & { sentBy: string | null; seq?: number };
+
+type Counter = { ownerId: string; seq: number; restoredSeq: number };
+
+/** The counters, by owner, that a transaction has locked. */
+export type Locks = Map<string, Counter>;
+
+export function byType<T extends { type: RecordType }>(
+  items: T[]
+): [RecordType, T[]][] {
+  return recordTypes
+    .map((type): [RecordType, T[]] => [
+      type,
+      items.filter((item) => item.type === type),
+    ])
+    .filter(([, group]) => group.length > 0);
+}
+
+/**
+ * Makes other writers to these owners wait, so that their changes are numbered in the order of
+ * their commits. A deleted account is left out, and deleting one waits too.
+ */
+export async function lockOwners(
+  tx: Transaction,
+  ownerIds: string[]
+): Promise<Locks> {
+  // One order for everyone rules out deadlocks. As float8, the driver gives numbers, not strings.
+  const { rows } = await tx.$client.query<Counter>(
+    `insert into counters (owner_id)
+     select id from accounts where id = any($1) order by id for key share
+     on conflict (owner_id) do update set seq = counters.seq
+     returning owner_id as "ownerId", seq::float8, restored_seq::float8 as "restoredSeq"`,
+    [ownerIds]
+  );
+  return new Map(rows.map((counter) => [counter.ownerId, counter]));
+}
+
+/** Gives each version its owner's next number and makes it its record's current one. */
+export async function saveVersions(
+  tx: Transaction,
+  locks: Locks,
+  versions: Version[]
+): Promise<void> {
+  for (const [type, group] of byType(versions)) {
+    const rows = group.map((version) => {
+      const { record, rev, sentBy } = version;
+      const bytes = Buffer.byteLength(JSON.stringify(record));
+      version.seq = ++locks.get(record.ownerId)!.seq;
+      return { rev, sentBy, bytes, seq: version.seq, ...record };
+    });
+    await tx.$client.query(recordSql[type].upsert, [JSON.stringify(rows)]);
+  }
+  for (const { ownerId, seq } of locks.values()) {
+    await tx.$client.query("update counters set seq = $2 where owner_id = $1", [
+      ownerId,
+      seq,
+    ]);
+  }
+}
+
+/** The picture's owner must be among the `locks`. */
+export function savePicture(
+  tx: Transaction,
+  locks: Locks,
+  picture: Omit<RecordOf<"picture">, "updatedAt" | "deleted">
+): Promise<void> {
+  const record = {
+    ...picture,
+    updatedAt: new Date().toISOString(),
+    deleted: false,
+  };
+  return saveVersions(tx, locks, [
+    { type: "picture", rev: randomUUID(), sentBy: null, record },
+  ]);
+}
+
+/** All of an owner's records, deleted ones included, from one snapshot and oldest change first. */
+export async function readOwnerRecords(
+  db: Database,
+  ownerId: string
+): Promise<TypedRecord[]> {
+  const everything = fromEveryTable(
+    ({ table, record }, type) =>
+      `select '${type}' as type, ${record} as record, seq from ${table} stored where owner_id = $1`
+  );
+  const { rows } = await db.$client.query<TypedRecord>(
+    `select type, record from (${everything}) everything order by seq`,
+    [ownerId]
+  );
+  return rows;
+}
