@@ -50,6 +50,20 @@ CREATE TABLE "phones" (
 	"pulled_seq" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "community_photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"label" text NOT NULL,
+	"credit" text,
+	"starter" text,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	"seq" bigserial NOT NULL,
+	"cursor" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "community_photos_seq_unique" UNIQUE("seq"),
+	CONSTRAINT "community_photos_cursor_unique" UNIQUE("cursor")
+);
+--> statement-breakpoint
 CREATE TABLE "answers" (
 	"id" uuid NOT NULL,
 	"owner_id" uuid NOT NULL,

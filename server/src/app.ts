@@ -9,11 +9,13 @@ import type { z } from "zod";
 import { requireSignIn } from "./auth/authenticate";
 import { authRoutes } from "./auth/routes";
 import { createTokenService } from "./auth/tokens";
+import { communityRoutes } from "./community/routes";
 import type { App, Context, ServerOptions } from "./context";
 import { ApiError, describeInvalid } from "./errors";
 import { replyWithError } from "./http/error-reply";
 import { privateLogger } from "./http/logging";
 import { statusRoutes } from "./http/status-routes";
+import { pictureRoutes } from "./pictures/routes";
 import { syncRoutes } from "./sync/routes";
 
 /** Each group has a scope of its own, so the plugins that it registers reach no other. */
@@ -21,6 +23,8 @@ const routeGroups: ((app: App, context: Context) => void | Promise<void>)[] = [
   statusRoutes,
   authRoutes,
   syncRoutes,
+  pictureRoutes,
+  communityRoutes,
 ];
 
 /** Builds the API on a migrated database, which stays the caller's to close. */

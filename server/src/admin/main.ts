@@ -1,6 +1,7 @@
 import { Command } from "commander";
 import { withoutQuery } from "../errors";
 import { accountCommands } from "./accounts";
+import { photoCommands } from "./photos";
 import { syncCommands } from "./sync";
 
 const program = new Command("admin").description(
@@ -8,6 +9,7 @@ const program = new Command("admin").description(
 );
 
 accountCommands(program);
+photoCommands(program);
 syncCommands(program);
 
 await program
