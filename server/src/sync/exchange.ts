@@ -6,9 +6,10 @@ import type { z } from "zod";
 import type { Caller } from "../auth/tokens";
 import type { Database } from "../db/connection";
 import { readCursor, writeCursor } from "./cursor";
+import { keepReport } from "./phone-report";
 import { pull } from "./pull";
 import { push, type Pushed } from "./push";
-import { notePhone, readStanding } from "./standing";
+import { readStanding } from "./standing";
 
 /** Takes a phone's changes and answers with the ones that it lacks, as a `SyncReply` in JSON. */
 export async function exchange(
@@ -20,7 +21,7 @@ export async function exchange(
   const acknowledged = since === null ? {} : readCursor(since, standing);
   const restored = acknowledged === null;
   const from = acknowledged ?? {};
-  await notePhone(db, caller, standing, {
+  const accountUpdatedAt = await keepReport(db, caller, standing, {
     tz,
     reminders,
     pulledSeq: from[caller.accountId] ?? 0,
@@ -52,7 +53,7 @@ export async function exchange(
       owners.some(({ access, seq }) => page.positions[access] !== seq),
     results,
     owners: owners.map(({ id }) => id),
-    accountUpdatedAt: standing.accountUpdatedAt.toISOString(),
+    accountUpdatedAt: accountUpdatedAt.toISOString(),
     restored,
   };
   return `{"changes":[${page.changes.concat(corrections).join()}],${JSON.stringify(rest).slice(1)}`;

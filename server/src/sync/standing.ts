@@ -1,11 +1,6 @@
-import type { SyncRequest } from "@picture-steps/core/api/sync";
-import { MINUTE } from "@picture-steps/core/days";
-import { and, eq, sql } from "drizzle-orm";
-import { nextUpdatedAt } from "../accounts/touch";
 import { assertSignedIn } from "../auth/authenticate";
-import type { Caller } from "../auth/tokens";
 import type { Database, Transaction } from "../db/connection";
-import { accounts, phones } from "../db/schema/accounts";
+import type { phones } from "../db/schema/accounts";
 
 /** An account whose records the caller may hold. */
 export type Owner = {
@@ -17,7 +12,7 @@ export type Owner = {
 };
 
 /** All that a poll without changes needs to know. */
-type Standing = {
+export type Standing = {
   accountId: string | null;
   disabled: boolean | null;
   accountUpdatedAt: Date;
@@ -27,8 +22,6 @@ type Standing = {
   typeof phones.$inferSelect,
   "tz" | "lastSeenAt" | "remindersAllowed" | "remindersRunOutAt" | "pulledSeq"
 >;
-
-const LAST_SEEN_PRECISION = 5 * MINUTE;
 
 const standingQuery = `
   select
@@ -65,48 +58,4 @@ export async function readStanding(
   const standing = rows.at(0);
   assertSignedIn(standing);
   return standing;
-}
-
-/** Keeps what a phone says about itself, writing only when there is news. */
-export async function notePhone(
-  db: Database,
-  { accountId, phoneId }: Caller,
-  known: Standing,
-  {
-    tz,
-    reminders,
-    pulledSeq,
-  }: Pick<SyncRequest, "tz" | "reminders"> & { pulledSeq: number }
-): Promise<void> {
-  // The account follows the phone that last changed zone, so two phones never take turns at it.
-  const moved = tz !== undefined && tz !== known.tz;
-  if (moved) {
-    await db
-      .update(accounts)
-      .set({ tz, updatedAt: nextUpdatedAt })
-      .where(
-        and(
-          eq(accounts.id, accountId),
-          sql`${accounts.tz} is distinct from ${tz}`
-        )
-      );
-  }
-
-  const report = reminders && {
-    remindersAllowed: reminders.allowed,
-    remindersRunOutAt: reminders.runOutAt ? new Date(reminders.runOutAt) : null,
-  };
-  const reportChanged =
-    report &&
-    (report.remindersAllowed !== known.remindersAllowed ||
-      report.remindersRunOutAt?.getTime() !==
-        known.remindersRunOutAt?.getTime());
-  const longUnseen =
-    Date.now() - known.lastSeenAt.getTime() > LAST_SEEN_PRECISION;
-  if (moved || reportChanged || longUnseen || pulledSeq !== known.pulledSeq) {
-    await db
-      .update(phones)
-      .set({ tz, pulledSeq, lastSeenAt: new Date(), ...report })
-      .where(eq(phones.id, phoneId));
-  }
 }

@@ -1,0 +1,201 @@
+import { limits } from "@picture-steps/core/limits";
+import { range } from "es-toolkit";
+import * as fc from "fast-check";
+import { afterAll, beforeEach, expect, test } from "vitest";
+import { startServer, type TestAccount } from "./harness";
+import {
+  at,
+  create,
+  edit,
+  everything,
+  longHistory,
+  revs,
+  statuses,
+  sync,
+} from "./sync-support";
+
+const server = await startServer();
+afterAll(server.close);
+
+let user: TestAccount;
+beforeEach(async () => {
+  user = await server.addAccount();
+});
+
+const text = (length: number) => "🪥".repeat(length);
+const step = (index: number) => ({
+  id: `${index}`,
+  text: "Go on",
+  pictureId: null,
+});
+const question = {
+  id: "how",
+  type: "choice",
+  prompt: "How?",
+  options: ["Well", "Badly"],
+};
+
+test.each([
+  ["title", 80, "event", (n: number) => text(n)],
+  ["description", 1000, "event", (n: number) => text(n)],
+  ["durationMin", 1440, "event", (n: number) => n],
+  ["steps", 100, "instruction", (n: number) => range(n).map(step)],
+  ["steps", 500, "instruction", (n: number) => [{ ...step(0), text: text(n) }]],
+  [
+    "questions",
+    10,
+    "survey",
+    (n: number) => range(n).map((id) => ({ ...question, id: `${id}` })),
+  ],
+  [
+    "questions",
+    200,
+    "survey",
+    (n: number) => [{ ...question, prompt: text(n) }],
+  ],
+  [
+    "questions",
+    8,
+    "survey",
+    (n: number) => [{ ...question, options: range(n).map(String) }],
+  ],
+  [
+    "answers",
+    1000,
+    "answer",
+    (n: number) => [{ questionId: "how", prompt: "How?", value: text(n) }],
+  ],
+] as const)(
+  "%s: %i is taken, and one more is refused by name",
+  async (field, limit, type, sized) => {
+    const changes = [limit, limit + 1].map((size) =>
+      create(type, user, { [field]: sized(size) })
+    );
+    expect((await sync(user, changes)).results).toMatchObject([
+      { status: "applied" },
+      {
+        status: "rejected",
+        message: expect.stringMatching(new RegExp(`^${field}.*\\b${limit}\\b`)),
+      },
+    ]);
+  }
+);
+
+test.each([
+  ["title", " \n "],
+  ["title", "a\0b"],
+  ["title", "half \ud83e"],
+  ["durationMin", 0],
+  ["id", "7"],
+  ["updatedAt", "2026-02-30T08:00:00Z"],
+  ["updatedAt", "0000-01-01T00:00:00Z"],
+  ["endDate", "2026-02-29"],
+  ["startAt", { local: "2026-01-07T08:00", tz: "Europe/Atlantis" }],
+])("%s %j is rejected, and blocks no other change", async (field, value) => {
+  const [before, after] = [create("event", user), create("event", user)];
+  const reply = await sync(user, [
+    before,
+    create("event", user, { [field]: value }),
+    after,
+  ]);
+  expect(statuses(reply)).toEqual(["applied", "rejected", "applied"]);
+  expect(reply.results[1].message).toContain(field);
+  expect(revs(await everything(user))).toEqual(revs([before, after]));
+});
+
+test("an edit that follows rejected ones takes over their base, also on a repeat", async () => {
+  const event = create("event", user);
+  await sync(user, [event]);
+  const blank = edit(event, { title: "" });
+  const stillBlank = edit(blank, { updatedAt: at(-1) });
+  const corrected = edit(stillBlank, { title: "Lunch" });
+
+  const reply = await sync(user, [blank, stillBlank, corrected]);
+  expect(statuses(reply)).toEqual(["rejected", "rejected", "applied"]);
+  expect(await sync(user, [blank, stillBlank, corrected])).toEqual(reply);
+  expect(revs(await everything(user))).toEqual([corrected.rev]);
+});
+
+test("ids in capitals name the same record", async () => {
+  const event = create("event", user);
+  const change = edit(event, {
+    id: event.record.id.toUpperCase(),
+    ownerId: user.id.toUpperCase(),
+  });
+  await sync(user, [event, { ...change, baseRev: event.rev.toUpperCase() }]);
+  expect(revs(await everything(user))).toEqual([change.rev]);
+});
+
+test.each([
+  ["1000", 400, { changes: Array(limits.changesPerRequest + 1).fill({}) }],
+  ["8 MB", 413, { changes: ["x".repeat(limits.requestBytes)] }],
+  ["tz", 400, { tz: "Europe/Atlantis" }],
+  ["since", 400, { since: 7 }],
+])(
+  "a faulty request is refused whole, naming %s",
+  async (name, status, fault) => {
+    const response = await user.request("POST", "/sync", {
+      since: null,
+      changes: [],
+      ...fault,
+    });
+    expect(response.statusCode).toBe(status);
+    expect(response.json().message).toContain(name);
+  }
+);
+
+test("changes to more large records than fit in memory are answered in turns", async () => {
+  const events = range(16).map(() => create("event", user, longHistory()));
+  for (const event of events)
+    await user.request("POST", "/sync", { since: null, changes: [event] });
+  const edits = events.map((event) => edit(event, { earlier: [] }));
+
+  const first = await sync(user, edits);
+  expect(first.more).toBe(true);
+  expect(first.results.length).toBeLessThan(edits.length);
+  await sync(user, edits.slice(first.results.length), first.cursor);
+  expect(revs(await everything(user))).toEqual(revs(edits));
+});
+
+test("any value in any field of a change gets a result", async () => {
+  const value = fc.oneof(
+    fc.jsonValue({ stringUnit: "binary" }),
+    fc.integer(),
+    fc.date(),
+    fc.uuid()
+  );
+  const damaged = fc
+    .tuple(
+      fc.constantFrom(
+        "event",
+        "instruction",
+        "survey",
+        "run",
+        "answer",
+        "mark"
+      ),
+      fc.boolean(),
+      fc.nat(),
+      value
+    )
+    .map(([type, inRecord, place, replacement]) => {
+      const change = create(type, user);
+      const target = inRecord ? change.record : change;
+      const names = Object.keys(target);
+      Object.assign(target, { [names[place % names.length]]: replacement });
+      return change;
+    });
+  const changes = fc.sample(fc.oneof(damaged, damaged, value), {
+    seed: 1,
+    numRuns: limits.changesPerRequest,
+  });
+
+  const { results } = await sync(user, changes);
+  expect(results).toHaveLength(changes.length);
+  expect(revs(await everything(user))).toEqual(
+    revs(results.filter(({ status }) => status === "applied"))
+  );
+  expect(
+    results.filter(({ status, message }) => status === "rejected" && !message)
+  ).toEqual([]);
+});
