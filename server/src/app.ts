@@ -1,13 +1,19 @@
 import { fastifyCors } from "@fastify/cors";
 import { fastifyHelmet } from "@fastify/helmet";
-import { fastify } from "fastify";
+import { fastify, LogController } from "fastify";
 import {
   serializerCompiler,
   type ZodTypeProvider,
 } from "fastify-type-provider-zod";
 import type { z } from "zod";
+import { linkRoutes } from "./accounts/link-routes";
+import { phoneRoutes } from "./accounts/phone-routes";
+import { accountRoutes } from "./accounts/routes";
 import { requireSignIn } from "./auth/authenticate";
+import { createGoogleVerifier } from "./auth/google";
+import { mailedCodeRoutes } from "./auth/mailed-code-routes";
 import { authRoutes } from "./auth/routes";
+import { sweepHourly } from "./auth/sweep";
 import { createTokenService } from "./auth/tokens";
 import { communityRoutes } from "./community/routes";
 import type { App, Context, ServerOptions } from "./context";
@@ -22,6 +28,10 @@ import { syncRoutes } from "./sync/routes";
 const routeGroups: ((app: App, context: Context) => void | Promise<void>)[] = [
   statusRoutes,
   authRoutes,
+  mailedCodeRoutes,
+  accountRoutes,
+  linkRoutes,
+  phoneRoutes,
   syncRoutes,
   pictureRoutes,
   communityRoutes,
@@ -32,9 +42,11 @@ export async function buildServer(options: ServerOptions): Promise<App> {
   const context = {
     ...options,
     tokens: await createTokenService(options.jwtSecret),
+    verifyGoogle: createGoogleVerifier(options.google),
   };
   const app = fastify({
     logger: options.logger && privateLogger(options.logger),
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustProxy,
     frameworkErrors: replyWithError,
   }).withTypeProvider<ZodTypeProvider>();
@@ -64,5 +76,6 @@ export async function buildServer(options: ServerOptions): Promise<App> {
     for (const routes of routeGroups)
       api.register(async (scope: App) => routes(scope, context));
   });
+  sweepHourly(app, options.db);
   return app;
 }

@@ -21,6 +21,33 @@ export const storageSettings = z.object({
   MEDIA_DIR: required.transform((path) => resolve(repositoryRoot, path)),
 });
 
+const list = z
+  .string()
+  .transform((items) => items.split(/[\s,]+/).filter(Boolean));
+
+export const serverSettings = storageSettings
+  .extend({
+    JWT_SECRET: required.min(32, "Must have at least 32 characters"),
+    HOST: required.default("127.0.0.1"),
+    PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+    SIGN_UP: z
+      .string()
+      .trim()
+      .toLowerCase()
+      .pipe(z.enum(["open", "closed"]))
+      .default("closed"),
+    SMTP_URL: required
+      .regex(/^smtps?:\/\//, "Must start with smtp:// or smtps://")
+      .optional(),
+    MAIL_FROM: required.optional(),
+    GOOGLE_CLIENT_IDS: list.optional(),
+    TRUST_PROXY: list.optional(),
+  })
+  .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
+    path: ["MAIL_FROM"],
+    error: "Not set. SMTP_URL needs a sender's address",
+  });
+
 /** Reads the environment, then `.env`. An empty value counts as unset. */
 export function readSettings<T>(schema: z.ZodType<T>): T {
   const file = resolve(repositoryRoot, ".env");

@@ -6,6 +6,7 @@ import type {
   RawServerDefault,
 } from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
+import type { GoogleVerifier } from "./auth/google";
 import type { TokenService } from "./auth/tokens";
 import type { Database } from "./db/connection";
 import type { LogOptions } from "./http/logging";
@@ -34,7 +35,10 @@ export type ServerOptions = {
 };
 
 /** What every group of routes is handed. */
-export type Context = ServerOptions & { tokens: TokenService };
+export type Context = ServerOptions & {
+  tokens: TokenService;
+  verifyGoogle: GoogleVerifier;
+};
 
 export type App = FastifyInstance<
   RawServerDefault,

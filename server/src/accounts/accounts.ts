@@ -49,3 +49,13 @@ export async function findAccountByEmail(
     .where(eq(accounts.email, email));
   return account;
 }
+
+export function noSuchAccount(): ApiError {
+  return new ApiError("not_found", "There is no such account");
+}
+
+export async function getAccount(db: Queries, id: string): Promise<AccountRow> {
+  const [account] = await db.select().from(accounts).where(eq(accounts.id, id));
+  if (!account) throw noSuchAccount();
+  return account;
+}

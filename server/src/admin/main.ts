@@ -1,6 +1,7 @@
 import { Command } from "commander";
 import { withoutQuery } from "../errors";
 import { accountCommands } from "./accounts";
+import { linkCommands } from "./links";
 import { photoCommands } from "./photos";
 import { syncCommands } from "./sync";
 
@@ -9,6 +10,7 @@ const program = new Command("admin").description(
 );
 
 accountCommands(program);
+linkCommands(program);
 photoCommands(program);
 syncCommands(program);
 

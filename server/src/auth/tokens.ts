@@ -1,11 +1,14 @@
 import { randomUUID, subtle } from "node:crypto";
 import type { Tokens } from "@picture-steps/core/api/auth";
+import { SECOND } from "@picture-steps/core/days";
 import { jwtVerify, SignJWT } from "jose";
+import { FifoMap } from "toad-cache";
 import { ApiError } from "../errors";
 
 export type Caller = { accountId: string; phoneId: string };
 
 type Claims = Caller & { generation: number };
+type Verified = Claims & { expiresAt: number };
 
 /** Signs and checks tokens. Whether their sign-in still stands is the database's to say. */
 export type TokenService = {
@@ -44,21 +47,34 @@ export async function createTokenService(
       .sign(key);
   }
 
-  async function verify({ typ }: Kind, token: string): Promise<Claims> {
+  async function verify({ typ }: Kind, token: string): Promise<Verified> {
     try {
       const { payload } = await jwtVerify<{
         sub: string;
         sid: string;
         gen: number;
+        exp: number;
       }>(token, key, { algorithms: ["HS256"], typ });
       return {
         accountId: payload.sub,
         phoneId: payload.sid,
         generation: payload.gen,
+        expiresAt: payload.exp * SECOND,
       };
     } catch {
       throw notSignedIn();
     }
+  }
+
+  // Checking a signature costs about as much as the rest of a poll.
+  const verified = new FifoMap<Verified>(20_000);
+
+  async function verifyAccess(token: string): Promise<Caller> {
+    const known = verified.get(token);
+    if (known && known.expiresAt > Date.now()) return known;
+    const caller = await verify(access, token);
+    verified.set(token, caller);
+    return caller;
   }
 
   return {
@@ -66,7 +82,7 @@ export async function createTokenService(
       accessToken: await sign(access, claims),
       refreshToken: await sign(refresh, claims),
     }),
-    verifyAccess: (token) => verify(access, token),
+    verifyAccess,
     verifyRefresh: (token) => verify(refresh, token),
   };
 }

@@ -51,5 +51,6 @@ export function replyWithError(
   const body = toBody(error, request);
   const status = errorStatuses[body.code];
   if (status >= 500) request.log.error({ req: request, err: error }, body.code);
+  else request.log.info({ req: request }, body.code);
   reply.status(status).type("application/json").send(body);
 }
