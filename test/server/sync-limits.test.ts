@@ -159,7 +159,10 @@ test("changes to more large records than fit in memory are answered in turns", a
 
 test("any value in any field of a change gets a result", async () => {
   const value = fc.oneof(
-    fc.jsonValue({ stringUnit: "binary" }),
+    fc
+      .jsonValue({ stringUnit: "binary" })
+      // The JSON parser refuses a whole body that has this key.
+      .filter((json) => !JSON.stringify(json).includes("__proto__")),
     fc.integer(),
     fc.date(),
     fc.uuid()
