@@ -1,6 +1,7 @@
 import { once } from "es-toolkit";
 import { buildServer } from "./app";
 import { googleEndpoints } from "./auth/google";
+import { installStarterPhotos } from "./community/starter-photos";
 import { readSettings, serverSettings } from "./config";
 import { openDatabase } from "./db/connection";
 import { withoutQuery } from "./errors";
@@ -12,6 +13,7 @@ async function start(): Promise<void> {
   const { SMTP_URL, MAIL_FROM, GOOGLE_CLIENT_IDS: clientIds } = settings;
   const db = await openDatabase(settings.DATABASE_URL);
   await migrate(db);
+  await installStarterPhotos({ db, mediaDir: settings.MEDIA_DIR });
 
   const app = await buildServer({
     db,

@@ -6,6 +6,7 @@ import { signOutRemotely } from "../auth/sign-ins";
 import type { Context } from "../context";
 import type { Database } from "../db/connection";
 import { accounts } from "../db/schema/accounts";
+import { removeOwnerFiles } from "../pictures/media-files";
 import { getAccount } from "./accounts";
 import { afterLinksEnded, linkedIds, withLinksLocked } from "./links";
 import { nextUpdatedAt, touchAccounts } from "./touch";
@@ -38,4 +39,5 @@ export async function deleteAccount(
     await voidCodes(tx, compact([id, email]));
     await afterLinksEnded(tx, linked);
   });
+  await removeOwnerFiles(mediaDir, id);
 }

@@ -7,6 +7,7 @@ import { desc, eq, inArray, or, type SQL, sql } from "drizzle-orm";
 import { pick } from "es-toolkit";
 import type { Queries } from "../db/connection";
 import { accounts, links, phones } from "../db/schema/accounts";
+import { counters } from "../db/schema/sync";
 import { noSuchAccount } from "./accounts";
 
 async function accountsWhere(db: Queries, which: SQL): Promise<Account[]> {
@@ -57,9 +58,10 @@ async function clientsWhere(db: Queries, which: SQL): Promise<Client[]> {
       lastSeenAt: phones.lastSeenAt,
       remindersAllowed: phones.remindersAllowed,
       remindersRunOutAt: phones.remindersRunOutAt,
-      upToDate: sql<boolean>`${phones.pulledSeq} > 0`,
+      upToDate: sql<boolean>`${phones.pulledSeq} >= coalesce(${counters.seq}, 0)`,
     })
     .from(phones)
+    .leftJoin(counters, eq(counters.ownerId, phones.accountId))
     .where(
       inArray(
         phones.accountId,
