@@ -18,6 +18,7 @@ import { createTokenService } from "./auth/tokens";
 import { communityRoutes } from "./community/routes";
 import type { App, Context, ServerOptions } from "./context";
 import { ApiError, describeInvalid } from "./errors";
+import { exportRoutes } from "./export/routes";
 import { replyWithError } from "./http/error-reply";
 import { privateLogger } from "./http/logging";
 import { statusRoutes } from "./http/status-routes";
@@ -35,6 +36,7 @@ const routeGroups: ((app: App, context: Context) => void | Promise<void>)[] = [
   syncRoutes,
   pictureRoutes,
   communityRoutes,
+  exportRoutes,
 ];
 
 /** Builds the API on a migrated database, which stays the caller's to close. */

@@ -4,10 +4,11 @@ import * as field from "@picture-steps/core/fields";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import { mayAccess } from "../accounts/links";
+import { forbidden } from "../accounts/relation";
 import type { App, Context } from "../context";
 import { ApiError } from "../errors";
 import { communityKey, hasFile, loadFile, ownedKey } from "./media-files";
-import { notYourPictures, storeUpload } from "./store-upload";
+import { storeUpload } from "./store-upload";
 import { formLimits, receiveUpload } from "./upload-form";
 
 export function pictureRoutes(app: App, context: Context): void {
@@ -51,7 +52,7 @@ export function pictureRoutes(app: App, context: Context): void {
     },
     async ({ caller, params }, reply) => {
       if (!(await mayAccess(db, caller.accountId, params.ownerId)))
-        throw notYourPictures();
+        throw forbidden();
       return jpegReply(reply, ownedKey(params.ownerId, params.id));
     }
   );

@@ -4,6 +4,7 @@ import { limits } from "@picture-steps/core/limits";
 import { eq, sql } from "drizzle-orm";
 import { limitAsync } from "es-toolkit";
 import { mayAccess } from "../accounts/links";
+import { forbidden } from "../accounts/relation";
 import { inTransaction, type Queries } from "../db/connection";
 import { communityPhotos } from "../db/schema/community";
 import { pictures } from "../db/schema/records";
@@ -19,20 +20,13 @@ const convertFile = limitAsync(
   2
 );
 
-export function notYourPictures(): ApiError {
-  return new ApiError(
-    "forbidden",
-    "You have no access to this account's pictures"
-  );
-}
-
 /** Refuses the upload, or tells whether it repeats one that was stored. */
 async function admit(
   db: Queries,
   callerId: string,
   { id, ownerId }: Upload
 ): Promise<"new" | "repeat"> {
-  if (!(await mayAccess(db, callerId, ownerId))) throw notYourPictures();
+  if (!(await mayAccess(db, callerId, ownerId))) throw forbidden();
 
   const [holder] = await db
     .select({ id: pictures.ownerId })
@@ -67,7 +61,7 @@ export async function storeUpload(
   const { bytes, ...size } = await convertFile(upload.path);
   await inTransaction(db, async (tx) => {
     const locks = await lockOwners(tx, [ownerId]);
-    if (!locks.has(ownerId)) throw notYourPictures();
+    if (!locks.has(ownerId)) throw forbidden();
     await tx.execute(
       sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`
     );
