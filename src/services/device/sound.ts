@@ -1,4 +1,4 @@
-import { once } from "es-toolkit";
+import { noop, once } from "es-toolkit";
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { getLocales } from "expo-localization";
 import * as Speech from "expo-speech";
@@ -19,13 +19,20 @@ const chimePlayer = once(() =>
   createAudioPlayer(chimeFile, { keepAudioSessionActive: true })
 );
 
+/** Android cannot stop what it was given while its engine started. It lists voices once that is over. */
+const engineStarted = once(async () => {
+  if (Platform.OS === "android") {
+    await Speech.getAvailableVoicesAsync().catch(noop);
+  }
+});
+
 /** Utterances queue up, so one that was overtaken while it got ready must not start. */
 let latestTurn = 0;
 
 export const sound: Sound = {
   async speak(text) {
     const turn = ++latestTurn;
-    await Promise.all([Speech.stop(), beatSilentSwitch()]);
+    await Promise.all([Speech.stop(), beatSilentSwitch(), engineStarted()]);
     if (turn !== latestTurn) return;
     Speech.speak(text, {
       // Android takes the phone's language by itself, and misreads a tag with a region.

@@ -9,6 +9,11 @@ import { hideAsync } from "expo-splash-screen";
 import { Linking } from "react-native";
 import type { System } from "../system";
 
+/** The zero in "+44 (0)20 ..." is written but never dialled. */
+function dialled(phoneNumber: string): string {
+  return phoneNumber.replace(/^(\+[\d ]+)\(0\)/, "$1").replace(/[^\d+]/g, "");
+}
+
 export const system: System = {
   now: () => Date.now(),
   newId: () => randomUUID(),
@@ -42,8 +47,7 @@ export const system: System = {
 
   openSettings: () => Linking.openSettings(),
 
-  call: (phoneNumber) =>
-    Linking.openURL(`tel:${phoneNumber.replace(/[^\d+]/g, "")}`),
+  call: (phoneNumber) => Linking.openURL(`tel:${dialled(phoneNumber)}`),
 
   keepAwake() {
     const tag = randomUUID();
