@@ -1,0 +1,10 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.sourceExts.push("sql");
+// SQLite is WebAssembly in the browser.
+config.resolver.assetExts.push("wasm");
+
+module.exports = config;
