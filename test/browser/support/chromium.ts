@@ -1,0 +1,23 @@
+import which from "which";
+
+const usualNames = [
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "/Applications/Chromium.app/Contents/MacOS/Chromium",
+];
+
+/** Launch options for the system's Chromium. */
+export function systemChromium() {
+  const { CHROMIUM_PATH } = process.env;
+  const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : usualNames)
+    .map((name) => which.sync(name, { nothrow: true }))
+    .find(Boolean);
+  if (!executablePath) {
+    throw new Error(
+      "Chromium was not found. Put it on PATH, or set CHROMIUM_PATH to its program file."
+    );
+  }
+  // Playwright itself turns off the first run, background networking, updates and sync.
+  return { executablePath, args: ["--disable-gpu", "--disable-quic"] };
+}
