@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { useColorScheme } from "react-native";
 import { radius, size, space, typeScale } from "@/constants/theme";
 import type { DateTimeInputProps } from "@/services/system";
 import { usePalette } from "@/utils/use-palette";
@@ -11,7 +10,6 @@ export function DateTimeInput({
   onChange,
 }: DateTimeInputProps): ReactNode {
   const { well, edge, ink } = usePalette();
-  const colorScheme = useColorScheme();
   // A phone's picker never answers with half a date, so the form hears only whole ones.
   const [unfinished, setUnfinished] = useState<string | null>(null);
   return (
@@ -35,7 +33,7 @@ export function DateTimeInput({
         borderRadius: radius.cell,
         background: well,
         color: ink,
-        colorScheme,
+        colorScheme: "light dark",
         font: `${typeScale.body.fontSize}px -apple-system, "Segoe UI", Roboto, sans-serif`,
       }}
     />

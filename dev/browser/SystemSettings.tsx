@@ -62,7 +62,12 @@ export function SystemSettings(): ReactNode {
                         denied: xor(denied, [permission]),
                       })
                     }
-                    style={{ width: 28, height: 28, accentColor: blue }}
+                    style={{
+                      width: 28,
+                      height: 28,
+                      accentColor: blue,
+                      colorScheme: "light dark",
+                    }}
                   />
                 </View>
               </label>

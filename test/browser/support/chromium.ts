@@ -9,8 +9,8 @@ const usualNames = [
 
 /** Launch options for the system's Chromium. */
 export function systemChromium() {
-  const { CHROMIUM_PATH } = process.env;
-  const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : usualNames)
+  const chosen = process.env.CHROMIUM_PATH;
+  const executablePath = (chosen ? [chosen] : usualNames)
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);
   if (!executablePath) {

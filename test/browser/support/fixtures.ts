@@ -27,6 +27,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   starterPhotos: [false, { option: true }],
 
   preparedStorage: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
     async ({}, provide) => {
       const removals: (() => Promise<void>)[] = [];
       await provide(
