@@ -33,10 +33,7 @@
   </style>
   <main>
     <h1>Stand-in for Google</h1>
-    <p>
-      Sign in as anyone. Only a Gmail address can join an account that already
-      exists.
-    </p>
+    <p>Make up a Gmail address and a name. No password is needed.</p>
     <form action="authorize">
       <label
         >E-mail

@@ -1,7 +1,7 @@
 import type { EventDetails, Question } from "@picture-steps/core/records";
 import type { StarterName } from "@picture-steps/core/starter-pictures";
 
-export type SampleQuestion = Pick<Question, "type" | "prompt"> & {
+type SampleQuestion = Pick<Question, "type" | "prompt"> & {
   options?: Record<string, StarterName>;
   /** Past answers are drawn from these. */
   answers: string[];
