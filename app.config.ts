@@ -5,9 +5,6 @@ import { version } from "./package.json";
 import { palettes } from "./src/constants/theme";
 import { readApiUrl } from "./src/services/device/api-url";
 
-// A release without its server's address fails here, not on someone's phone.
-if (process.env.NODE_ENV === "production") readApiUrl();
-
 const APPLICATION_ID = "com.picturestepbystep.app";
 
 const { light, dark } = palettes;
@@ -103,4 +100,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default function appConfig(): ExpoConfig {
+  // A release without its server's address fails here, not on someone's phone.
+  if (process.env.NODE_ENV === "production") readApiUrl();
+  return config;
+}
