@@ -24,9 +24,13 @@ export async function shrinkImage(
   try {
     original = await context.renderAsync();
     const { width, height } = original;
-    // `resize` also enlarges, and stretches when it is given both sides.
-    if (Math.max(width, height) > side) {
-      context.resize(width >= height ? { width: side } : { height: side });
+    const scale = side / Math.max(width, height);
+    if (scale < 1) {
+      // Left to itself, `resize` can make the shorter side a fraction, or nothing.
+      context.resize({
+        width: Math.max(Math.round(width * scale), 1),
+        height: Math.max(Math.round(height * scale), 1),
+      });
       shrunk = await context.renderAsync();
     }
     return await (shrunk ?? original).saveAsync({

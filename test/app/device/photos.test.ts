@@ -108,6 +108,8 @@ describe("preparing", () => {
     [4000, 3000, 1600, 1200],
     [3000, 4000, 1200, 1600],
     [300, 200, 300, 200],
+    [1800, 1200, 1600, 1067],
+    [8000, 2, 1600, 1],
   ])(
     "turns %d × %d into %d × %d",
     async (fromWidth, fromHeight, width, height) => {
