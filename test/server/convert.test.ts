@@ -71,10 +71,15 @@ test.each([
   });
 });
 
-test("more than 64 megapixels is refused", async () => {
-  await expect(convert(plain("red", 8001, 8000).jpeg())).rejects.toMatchObject({
+test.each([
+  [8001, 8000, "64 megapixels"],
+  [30001, 1, "30,000 pixels a side"],
+])("%i x %i is refused as over %s", async (across, down, limit) => {
+  await expect(
+    convert(plain("red", across, down).jpeg())
+  ).rejects.toMatchObject({
     code: "too_large",
-    message: expect.stringContaining("64 megapixels"),
+    message: expect.stringContaining(limit),
   });
 });
 

@@ -1,6 +1,6 @@
 import { limits } from "@picture-steps/core/limits";
 import { fileTypeFromBuffer } from "file-type";
-import sharp, { type Sharp } from "sharp";
+import sharp, { type JpegOptions, type Sharp } from "sharp";
 import { ApiError } from "../errors";
 
 /** Upright, on white, in sRGB and without metadata. */
@@ -8,6 +8,9 @@ export type Jpeg = { bytes: Buffer; width: number; height: number };
 
 const photoType = /^image\/(jpeg|a?png|webp)$/;
 const heicType = /^image\/hei[cf]/;
+
+/** Scaling holds whole rows, so a thin strip within the pixel limit could take gigabytes. */
+const LONGEST_SIDE = 30_000;
 
 /** About the width of a large phone's screen. */
 const DRAWING_SIDE = 1200;
@@ -22,10 +25,10 @@ function refuseDamaged(): never {
   );
 }
 
-async function encode(image: Sharp): Promise<Jpeg> {
+async function encode(image: Sharp, options?: JpegOptions): Promise<Jpeg> {
   const { data, info } = await image
     .flatten({ background: "white" })
-    .jpeg({ quality: limits.pictureQuality * 100 })
+    .jpeg({ quality: limits.pictureQuality * 100, ...options })
     .toBuffer({ resolveWithObject: true })
     .catch(refuseDamaged);
   return { bytes: data, width: info.width, height: info.height };
@@ -54,17 +57,22 @@ export async function convertPhoto(file: Buffer): Promise<Jpeg> {
     limitInputPixels: false,
   });
   const { width, height } = await image.metadata().catch(refuseDamaged);
-  if (width * height > limits.uploadPixels) {
+  if (
+    width * height > limits.uploadPixels ||
+    Math.max(width, height) > LONGEST_SIDE
+  ) {
     throw new ApiError(
       "too_large",
-      `A picture may be at most ${limits.uploadPixels / 1e6} megapixels`
+      `A picture may be at most ${limits.uploadPixels / 1e6} megapixels, and ${LONGEST_SIDE.toLocaleString("en")} pixels a side`
     );
   }
   return encode(
     image.resize(limits.pictureSide, limits.pictureSide, {
       fit: "inside",
       withoutEnlargement: true,
-    })
+    }),
+    // It takes a third of the time and, unlike a drawing, a photo hardly shrinks.
+    { optimiseCoding: false }
   );
 }
 
