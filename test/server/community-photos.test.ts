@@ -8,7 +8,8 @@ import {
   installStarterPhotos,
   starterPhotoId,
 } from "@picture-steps/server/community/starter-photos";
-import { afterEach, beforeEach, expect, test } from "vitest";
+import { inTransaction } from "@picture-steps/server/db/connection";
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { startServer, type TestAccount, type TestServer } from "./harness";
 import { colourAt, jpegOf } from "./picture-fixtures";
 
@@ -97,18 +98,25 @@ test("a cursor from before a restore skips no photo added after it", async () =>
   expect(await labelsSince(lost.cursor)).toContain("New");
 });
 
-test("a phone that polls during concurrent imports gets every photo once", async () => {
-  let importing = true;
-  const imports = Promise.all(
-    Array.from({ length: 200 }, (_, index) => add(`Photo ${index}`))
-  ).finally(() => (importing = false));
-  const seen: CommunityPhoto[] = [];
-  const poll = async () => seen.push(...(await list(seen.at(-1)?.cursor)));
+test("a photo is not listed ahead of an earlier one that has yet to commit", async () => {
+  const { second } = await inTransaction(server.db, async (tx) => {
+    await tx.execute(
+      "insert into community_photos (id, width, height, label) values (gen_random_uuid(), 1, 1, 'First')"
+    );
+    const adding = add("Second");
+    await vi.waitUntil(async () => {
+      const blocked = await tx.execute(
+        "select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))"
+      );
+      return blocked.rowCount || (await list()).length;
+    }, 30_000);
 
-  while (importing) await poll();
-  await poll();
+    expect(await list()).toEqual([]);
+    return { second: adding };
+  });
+  await second;
 
-  expect(seen.map(({ id }) => id).sort()).toEqual((await imports).sort());
+  expect(await labelsSince("")).toEqual(["First", "Second"]);
 });
 
 test("the starter set is installed once, mends itself and keeps withdrawals", async () => {

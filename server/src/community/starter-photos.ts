@@ -4,7 +4,6 @@ import {
   type StarterName,
   starterPictures,
 } from "@picture-steps/core/starter-pictures";
-import { mapAsync } from "es-toolkit";
 import { convertDrawing, type Jpeg } from "../pictures/convert";
 import { communityKey, hasFile, type Storage } from "../pictures/media-files";
 import { labelOf } from "./labels";
@@ -36,13 +35,12 @@ export async function installStarterPhotos(storage: Storage): Promise<void> {
   const missing = (Object.keys(starterPictures) as StarterName[]).filter(
     (name) => !installed.has(name)
   );
-  const drawings = await mapAsync(missing, draw, { concurrency: 4 });
-  // One by one, so that the list keeps the set's order, which is by subject.
-  for (const [index, name] of missing.entries()) {
+  // One by one: it keeps the set's order by subject, and the server's memory low.
+  for (const name of missing) {
     await addPhoto(
       storage,
       { id: starterPhotoId(name), label: labelOf(name), credit, starter: name },
-      drawings[index]
+      await draw(name)
     );
   }
 }
