@@ -1,10 +1,13 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
+const migrations = require("../drizzle/meta/_journal.json");
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.sourceExts.push("sql");
 // SQLite is WebAssembly in the browser.
 config.resolver.assetExts.push("wasm");
+// Babel inlines the migrations' SQL, where Metro's cache cannot see it change.
+config.cacheVersion = JSON.stringify(migrations);
 
 module.exports = config;
