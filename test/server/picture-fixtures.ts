@@ -31,7 +31,7 @@ export async function colourAt(image: Buffer, x = 0.5, y = 0.5) {
   return colours[(red >> 7) * 4 + (green >> 7) * 2 + (blue >> 7)];
 }
 
-function formOf(file: Buffer | null, fields: Record<string, string>) {
+export function formOf(file: Buffer | null, fields: Record<string, string>) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   if (file) form.append("file", new Blob([file]), "photo.jpg");
