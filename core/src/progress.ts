@@ -51,7 +51,8 @@ export function progressOf(
   events: CalendarEvent[],
   doneKeys: Set<string>,
   bars: DayRange[],
-  tz: string
+  tz: string,
+  onlyRoutine?: string
 ): Progress {
   const progress: Progress = {
     planned: 0,
@@ -64,6 +65,7 @@ export function progressOf(
     const done = doneKeys.has(occurrenceKey(occurrence));
     if (occurrence.cancelled && !done) return;
     const id = routineIdOf(occurrence);
+    if (onlyRoutine && id !== onlyRoutine) return;
     const routine = progress.routines.get(id) ?? {
       planned: 0,
       done: 0,

@@ -1,5 +1,7 @@
 import { HOUR } from "./days";
-import type { Run, Step } from "./records";
+import { text } from "./fields";
+import { limits } from "./limits";
+import type { Question, Run, Step } from "./records";
 
 /** A run can be resumed for this long after its last activity. */
 export const RESUME_TIME = 12 * HOUR;
@@ -15,4 +17,18 @@ export function runStateAt(run: Run, now: number): Run["state"] {
 export function resumeIndex(run: Run, steps: Step[]): number {
   const index = steps.findIndex(({ id }) => id === run.lastStepId);
   return index >= 0 ? index : Math.min(run.lastStepIndex, steps.length - 1);
+}
+
+const textAnswer = text(limits.textAnswer);
+
+/** Why a survey cannot go on from this answer. Typing is never required, since some users cannot write. */
+export function answerFault(
+  { type, options }: Question,
+  value = ""
+): "unanswered" | "tooLong" | null {
+  if (type === "text")
+    return textAnswer.safeParse(value).success ? null : "tooLong";
+  return (type === "yesno" ? ["yes", "no"] : options).includes(value) ?
+      null
+    : "unanswered";
 }

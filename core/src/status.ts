@@ -88,18 +88,19 @@ export function dueOrNext<T extends TrackedOccurrence>(
   return (isFresh ? begun : announced) ?? begun ?? open.at(0);
 }
 
-export function isEarly(occurrence: Occurrence, now: number): boolean {
-  return occurrence.startsAt - now > SOON;
-}
+/** `practice` is a later day's occurrence before its reminder is due, which cannot be done yet. */
+export type Caution = "done" | "cancelled" | "missed" | "practice" | "early";
 
-/** A later day's occurrence cannot be done before its reminder is due, only practised. */
-export function isPractice(
-  occurrence: Occurrence,
+/** What a person must be told before starting the occurrence now. */
+export function cautionBefore(
+  occurrence: TrackedOccurrence,
   now: number,
   tz: string
-): boolean {
-  return (
-    now < remindsAt(occurrence) &&
-    dayIn(occurrence.startsAt, tz) > dayIn(now, tz)
-  );
+): Caution | null {
+  const status = statusOf(occurrence, now);
+  if (status === "done" || status === "missed") return status;
+  const isLaterDay = dayIn(occurrence.startsAt, tz) > dayIn(now, tz);
+  if (isLaterDay && now < remindsAt(occurrence)) return "practice";
+  if (status === "cancelled") return status;
+  return occurrence.startsAt - now > SOON ? "early" : null;
 }
