@@ -1,0 +1,98 @@
+// Edits that did not go through: those that lost to another's, and those the server refused.
+import type {
+  CalendarEvent,
+  Conflict,
+  RecordOf,
+} from "@picture-steps/core/records";
+import {
+  deleteEvent,
+  detailsOf,
+  editEvent,
+  hasEnded,
+} from "@picture-steps/core/series";
+import { dayIn } from "@picture-steps/core/zones";
+import { and, eq, isNotNull } from "drizzle-orm";
+import type { Db } from "./database";
+import { removeMeta } from "./meta";
+import { findRecord, putRecord, recordTables, type Editor } from "./records";
+import { conflicts, outbox } from "./schema";
+
+export type LostEdit = Conflict & {
+  current: RecordOf<Conflict["recordType"]> | null;
+};
+export type RefusedEdit = typeof outbox.$inferSelect;
+export type Problems = { lost: LostEdit[]; refused: RefusedEdit[] };
+
+export async function listProblems(
+  db: Db,
+  accountId: string
+): Promise<Problems> {
+  const mine = await db
+    .select()
+    .from(conflicts)
+    .where(and(eq(conflicts.lostBy, accountId), eq(conflicts.deleted, false)));
+  const lost = [];
+  for (const conflict of mine) {
+    const { recordType, ownerId, recordId } = conflict;
+    lost.push({
+      ...conflict,
+      current: await findRecord(db, recordType, ownerId, recordId),
+    });
+  }
+  return {
+    lost,
+    refused: await db.select().from(outbox).where(isNotNull(outbox.refusal)),
+  };
+}
+
+/** Takes the lost version from today on. The days that passed meanwhile stay as they were shown. */
+function reviveEvent(
+  current: CalendarEvent,
+  lost: CalendarEvent,
+  now: number
+): CalendarEvent {
+  if (current.deleted) return lost;
+  if (lost.deleted || hasEnded(lost, now)) return deleteEvent(current, now);
+  const today = dayIn(now, current.startAt.tz);
+  const edited = editEvent(current, detailsOf(lost), now);
+  const changedDays = [
+    ...edited.changedDays.filter(({ date }) => date < today),
+    ...lost.changedDays.filter(({ date }) => date >= today),
+  ];
+  return { ...edited, changedDays };
+}
+
+export async function settleLostEdit(
+  editor: Editor,
+  conflict: Conflict,
+  choice: "current" | "mine"
+): Promise<void> {
+  if (choice === "mine") {
+    const { recordType, ownerId, recordId, lost } = conflict;
+    const event =
+      "startAt" in lost &&
+      (await findRecord(editor.db, "event", ownerId, recordId));
+    await putRecord(
+      editor,
+      recordType,
+      event ? reviveEvent(event, lost as CalendarEvent, editor.now) : lost
+    );
+  }
+  await putRecord(editor, "conflict", { ...conflict, deleted: true });
+}
+
+export async function settleRefusedEdit(
+  editor: Editor,
+  edit: RefusedEdit,
+  choice: "retry" | "forget"
+): Promise<void> {
+  if (choice === "retry") return putRecord(editor, edit.type, edit.record);
+  const table = recordTables[edit.type];
+  await editor.db.delete(outbox).where(eq(outbox.rev, edit.rev));
+  await editor.db
+    .delete(table)
+    .where(and(eq(table.id, edit.recordId), eq(table.rev, edit.rev)));
+  // A pull from the start brings back the server's version, if it has one.
+  await removeMeta(editor.db, "cursorKey");
+  editor.written.add(edit.type);
+}
