@@ -9,7 +9,7 @@ const layers = [
   "context",
   "sync",
   "db",
-  "services",
+  "services/api",
   "utils",
   "i18n",
   "constants",
@@ -20,10 +20,7 @@ const zones = [
     .slice(1)
     .map((target, index) => ({ target, from: layers.slice(0, index + 1) })),
   {
-    target: [
-      ...layers.filter((layer) => layer !== "./src/services"),
-      "./src/services/api",
-    ],
+    target: layers,
     from: "./src/services/device",
     message: "Only entry points know the phone's adapters.",
   },

@@ -1,6 +1,7 @@
 const dark = {
   page: "#0A0A0A",
   bar: "#161616",
+  sheet: "#161616",
   card: "#2E2D2D",
   well: "#222121",
   rimTop: "#4A4847",
@@ -40,6 +41,7 @@ const light: Palette = {
   ...dark,
   page: "#EFEDEC",
   bar: "#FAFAFA",
+  sheet: "#EFEDEC",
   card: "#FFFFFF",
   well: "#E2E1E1",
   rimTop: "#FFFFFF",
@@ -91,3 +93,13 @@ export const typeScale = {
   detail: { fontSize: 16, lineHeight: 22, fontWeight: "400" },
   axis: { fontSize: 14, lineHeight: 18, fontWeight: "400" },
 } as const;
+
+export const washes = {
+  amber: { fill: "amberWash", ink: "amberInk" },
+  blue: { fill: "blueWash", ink: "blueInk" },
+  green: { fill: "greenWash", ink: "greenInk" },
+  red: { fill: "redWash", ink: "redInk" },
+  grey: { fill: "well", ink: "inkSoft" },
+} satisfies Record<string, { fill: ColorName; ink: ColorName }>;
+
+export type Wash = keyof typeof washes;

@@ -42,3 +42,13 @@ export type Notifier = {
   /** Reports each tap once, the one that launched the app included. */
   onResponse: (listener: (response: NoticeResponse) => void) => () => void;
 };
+
+/** An account's reminders, kept on a Notifier. */
+export type Reminders = {
+  /** Adds a reminder for the event's occurrence on `date`, and keeps it through rescheduling. */
+  schedule: (eventId: string, at: number, date: string) => Promise<void>;
+  /** Takes a notice away, whether it is waiting or on show. */
+  cancel: (id: string) => Promise<void>;
+  /** Makes the waiting notices equal to the plan. */
+  rescheduleWindow: () => Promise<void>;
+};

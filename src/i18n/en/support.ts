@@ -1,0 +1,143 @@
+export const support = {
+  clients: {
+    one: "Client",
+    calendarOf: "{{name}}’s calendar",
+    ownCalendar: "My own calendar",
+    more: "More about {{name}}",
+    empty: "No clients yet.",
+    add: "Add a client",
+    rename: "Change name",
+    doneToday: "{{done}} of {{planned}} done today",
+    nothingToday: "Nothing planned today",
+    withCode: "With a code",
+    withCodeHint:
+      "Your client finds it in Settings, under Add a support person. A colleague can also give you one.",
+    link: "Link",
+    withoutEmail: "A new client without e-mail",
+    withoutEmailHint:
+      "You look after the account, and sign their phone in with a code.",
+    create: "Create client",
+  },
+  concerns: {
+    fine: {
+      label: "Phone is up to date",
+      advice: "The phone has all changes, and its reminders are on.",
+    },
+    signedOut: {
+      label: "No phone signed in",
+      advice:
+        "No phone is signed in, so {{name}} gets no changes or new reminders.",
+    },
+    remindersOff: {
+      label: "Reminders are off",
+      advice:
+        "Reminders are off. Allow notifications in the settings of {{name}}’s phone.",
+    },
+    remindersRanOut: {
+      label: "Reminders have run out",
+      advice: "Reminders may have stopped. Ask {{name}} to open the app.",
+    },
+    remindersRunningOut: {
+      label: "Reminders run out soon",
+      advice: "Reminders run out soon. Ask {{name}} to open the app.",
+    },
+    missed: { label: "{{number}} missed", advice: "Missed today: {{titles}}" },
+    otherZone: {
+      label: "In another time zone",
+      advice:
+        "The phone is on {{zone}} time, but some events keep another zone’s time. Check that they ring when they should.",
+    },
+    notOnPhone: {
+      label: "Changes not on the phone yet",
+      advice:
+        "The latest changes are not on the phone yet. They arrive when {{name}} opens the app with internet.",
+    },
+  },
+  links: {
+    supporters: "Support persons",
+    supporterHint: "Can see and plan your calendar",
+    end: "End link",
+    endWith: "End link with {{name}}",
+    endQuestion: "End the link with {{name}}?",
+    endWithClient: "{{name}} keeps the calendar. You will no longer see it.",
+    endWithSupporter: "You keep your calendar. {{name}} will no longer see it.",
+    ended:
+      "You are no longer linked to {{name}}. That calendar was removed from this phone.",
+    endedUnsent_one: "{{count}} change had not been sent.",
+    endedUnsent_other: "{{count}} changes had not been sent.",
+    endedTitle: "Link ended",
+    endedScreen: "You are no longer linked to this client.",
+  },
+  codes: {
+    validUntil: "The code works once, until {{time}}.",
+    supporter: {
+      title: "Add a support person",
+      how: "Show this code to someone you trust. With it, they can see and change your calendar.",
+    },
+    colleague: {
+      title: "Invite a colleague",
+      how: "Your colleague types this code under Add a client. They can then see and change {{name}}’s calendar.",
+    },
+    phone: {
+      title: "Sign in their phone",
+      how: "On {{name}}’s phone, open the app, tap “I have a code” and type this.",
+    },
+  },
+  progress: {
+    doneOf: "{{done}} of {{planned}} done",
+    nothingPlanned: "Nothing planned",
+    cheer: {
+      nothing: "What is planned and done shows here.",
+      fresh: "Every day is a new start.",
+      some: "Each one counts.",
+      most: "That is going well.",
+      all: "Everything is done. Well done.",
+    },
+    period: "Period",
+    week: "Week",
+    month: "Month",
+    year: "Year",
+    range: "{{from}} – {{to}}",
+    earlier: "Earlier",
+    later: "Later",
+    routines: "Routines",
+    lookBack: "Look back",
+    pastDays: "Past days",
+    allTime: "So far",
+    answers: "Answers",
+    runs: "Each time",
+    startedTimes_one: "Started once",
+    startedTimes_other: "Started {{count}} times",
+    finishedTimes_zero: "Not finished yet",
+    finishedTimes_one: "Finished once",
+    finishedTimes_other: "Finished {{count}} times",
+    usuallyTakes: "Usually takes {{time}}",
+    mostLeft: "Step {{number}} may need help",
+    mostLeftDetail_one: "Stopped here once: {{text}}",
+    mostLeftDetail_other: "Stopped here {{count}} times: {{text}}",
+    yesOf_one: "Yes {{yes}} of {{count}} time",
+    yesOf_other: "Yes {{yes}} of {{count}} times",
+    completed: "Finished",
+    abandoned: "Stopped",
+    in_progress: "Under way",
+  },
+  paper: {
+    print: "Print",
+    share: "Share",
+    week: "Picture week",
+    weekOf: "{{name}}’s week",
+    shareRuns: "Share as a spreadsheet",
+    shareRunsHint: "All runs and answers (CSV)",
+    runsOf: "Runs and answers of {{name}}",
+    columns: {
+      instruction: "Instruction",
+      plannedDay: "Planned day",
+      started: "Started",
+      finished: "Finished",
+      result: "Result",
+      lastStep: "Last step",
+      question: "Question",
+      answer: "Answer",
+    },
+  },
+};

@@ -1,0 +1,85 @@
+import type { SyncReply } from "@picture-steps/core/api/sync";
+import { isEqual, uniq } from "es-toolkit";
+import type { Db } from "@/db/database";
+import { nextBatch, queueResends, settleResults } from "@/db/outbox";
+import { storeReceived } from "@/db/received";
+import { calls } from "@/services/api/calls";
+import { readCursor, writeCursor } from "./cursor";
+import {
+  keepOnlyOwners,
+  publishPeople,
+  refreshPeople,
+  sendAccountChanges,
+} from "./people";
+import type { Subject, Workspace } from "./workspace";
+
+async function storeReply(
+  db: Db,
+  accountId: string,
+  reply: SyncReply
+): Promise<Subject[]> {
+  if (reply.restored) await queueResends(db, accountId);
+  await settleResults(db, reply.results);
+  await storeReceived(db, reply.changes);
+  const subjects: Subject[] = uniq(reply.changes.map(({ type }) => type));
+  if (reply.results.length > 0) subjects.push("outbox");
+  return subjects;
+}
+
+/** Makes a job that sends this phone's edits and takes the server's until both are level. */
+export function createRecordExchange(
+  workspace: Workspace
+): () => Promise<void> {
+  const { accountId, services, database, call, state, changed } = workspace;
+  let checkedOwners: string[] = [];
+
+  async function store(reply: SyncReply): Promise<void> {
+    const hasNewOwners = !isEqual(reply.owners, checkedOwners);
+    const isEmpty = reply.changes.length + reply.results.length === 0;
+    if (isEmpty && !hasNewOwners && !reply.restored) return;
+    const subjects = await database.write(async (db): Promise<Subject[]> => {
+      const stored = await storeReply(db, accountId, reply);
+      const hasLostOwner =
+        hasNewOwners && (await keepOnlyOwners(db, reply.owners));
+      return hasLostOwner ? [...stored, "links"] : stored;
+    });
+    checkedOwners = reply.owners;
+    if (subjects.includes("links")) await publishPeople(workspace);
+    changed(subjects);
+  }
+
+  async function exchangeUntilLevel(): Promise<SyncReply> {
+    let last: SyncReply | null = null;
+    for (;;) {
+      const { key, since } = await readCursor(workspace);
+      const changes = await database.read(nextBatch);
+      // One more call after receiving tells support persons that their changes arrived.
+      const isLevel =
+        since !== null && changes.length === 0 && last?.changes.length === 0;
+      if (last && isLevel && !last.more) return last;
+      last = await call(
+        calls.sync({
+          since,
+          changes,
+          tz: services.system.region().tz,
+          reminders: state.getState().reminders ?? undefined,
+        })
+      );
+      await store(last);
+      if (last.cursor !== since)
+        await writeCursor(workspace, { key, since: last.cursor });
+      const { firstPull } = state.getState();
+      if (firstPull !== null) {
+        state.setState({
+          firstPull: last.more ? firstPull + last.changes.length : null,
+        });
+      }
+    }
+  }
+
+  return async () => {
+    await sendAccountChanges(workspace);
+    const { accountUpdatedAt } = await exchangeUntilLevel();
+    await refreshPeople(workspace, accountUpdatedAt);
+  };
+}

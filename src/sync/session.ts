@@ -1,0 +1,167 @@
+import type { Account } from "@picture-steps/core/api/accounts";
+import type { SignInRequest } from "@picture-steps/core/api/auth";
+import { limits } from "@picture-steps/core/limits";
+import { Mutex } from "async-mutex";
+import { memoize, noop } from "es-toolkit";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { readPeople, storeAccounts } from "@/db/accounts";
+import { openDatabase } from "@/db/database";
+import { removeMeta } from "@/db/meta";
+import { calls } from "@/services/api/calls";
+import { send } from "@/services/api/http";
+import type { SignInEnd } from "@/services/api/signed-in";
+import type { Services } from "@/services/services";
+import { cursorKey } from "./cursor";
+import { createPlanner, type Planner } from "./planner";
+import { settingsKey } from "./settings";
+
+const ACCOUNT_KEY = "account";
+/** Names the account whose data is being removed, so that a restart finishes the job. */
+const ERASING_KEY = "erasing";
+
+export type SessionState = {
+  /** `expired` keeps its planner, so that reminders still ring and open. `removed` was signed out from elsewhere. */
+  phase:
+    "starting" | "failed" | "signedOut" | "removed" | "expired" | "signedIn";
+  planner: Planner | null;
+  actions: {
+    /** Opens the account that was last signed in. Does nothing once that has worked. */
+    start: () => Promise<void>;
+    signIn: (request: SignInRequest) => Promise<void>;
+    signOut: () => Promise<void>;
+  };
+};
+
+function databaseName(accountId: string): string {
+  return `${accountId}.db`;
+}
+
+function createSession(services: Services): StoreApi<SessionState> {
+  const { keyValues, tokens, notifier, databases, background, system } =
+    services;
+  const turns = new Mutex();
+
+  async function open(
+    accountId: string,
+    fetched?: Account
+  ): Promise<Planner | null> {
+    const database = await openDatabase(
+      await databases.open(databaseName(accountId))
+    );
+    let planner: Planner | null = null;
+    try {
+      if (fetched) {
+        await database.write(async (db) => {
+          await storeAccounts(db, [fetched]);
+          await removeMeta(db, "communityCheckedAt");
+        });
+      }
+      const people = await database.read((db) => readPeople(db, accountId));
+      planner =
+        people &&
+        (await createPlanner(
+          services,
+          database,
+          people,
+          (end) => void endSignIn(planner, end)
+        ));
+      return planner;
+    } finally {
+      if (!planner) await database.close();
+    }
+  }
+
+  async function erase(accountId: string): Promise<void> {
+    await keyValues.setItem(ERASING_KEY, accountId);
+    await notifier.clear();
+    await tokens.clear();
+    await databases.remove(databaseName(accountId));
+    await services.pictureFolder(accountId).removeAll();
+    for (const key of [
+      cursorKey(accountId),
+      settingsKey(accountId),
+      ACCOUNT_KEY,
+      ERASING_KEY,
+    ]) {
+      await keyValues.removeItem(key);
+    }
+    background.stop().catch(noop);
+  }
+
+  async function leave(
+    planner: Planner,
+    phase: "signedOut" | "removed"
+  ): Promise<void> {
+    session.setState({ phase, planner: null });
+    await planner.close();
+    await erase(planner.accountId);
+  }
+
+  function endSignIn(planner: Planner | null, end: SignInEnd): Promise<void> {
+    return turns.runExclusive(async () => {
+      if (!planner || planner !== session.getState().planner) return;
+      if (end === "removed") await leave(planner, end).catch(noop);
+      else session.setState({ phase: end });
+    });
+  }
+
+  async function start(): Promise<void> {
+    if (!["starting", "failed"].includes(session.getState().phase)) return;
+    try {
+      const erasing = await keyValues.getItem(ERASING_KEY);
+      if (erasing) await erase(erasing);
+      const accountId = await keyValues.getItem(ACCOUNT_KEY);
+      const planner = accountId ? await open(accountId) : null;
+      // Tokens and reminders can outlive a reinstall.
+      if (!planner) await Promise.all([tokens.clear(), notifier.clear()]);
+      session.setState({ phase: planner ? "signedIn" : "signedOut", planner });
+    } catch {
+      session.setState({ phase: "failed" });
+    }
+  }
+
+  async function signIn(request: SignInRequest): Promise<void> {
+    const phoneName =
+      system.phoneName ?
+        [...system.phoneName].slice(0, limits.displayName).join("")
+      : undefined;
+    const fresh = await send(services, calls.signIn(request, phoneName));
+    const account = await send(services, calls.account(), fresh.accessToken);
+    const previous = session.getState().planner;
+    try {
+      // An earlier account's file stays, with its unsent edits, for when it signs in again.
+      await previous?.close();
+      if (previous?.accountId !== account.id) await notifier.clear();
+      await tokens.write(fresh);
+      await keyValues.setItem(ACCOUNT_KEY, account.id);
+      session.setState({
+        phase: "signedIn",
+        planner: await open(account.id, account),
+      });
+    } catch {
+      session.setState({ phase: "failed", planner: null });
+    }
+  }
+
+  async function signOut(): Promise<void> {
+    const { planner } = session.getState();
+    if (!planner) return;
+    // Signing out must work offline too.
+    await planner.call(calls.signOut()).catch(noop);
+    await leave(planner, "signedOut");
+  }
+
+  const session = createStore<SessionState>(() => ({
+    phase: "starting",
+    planner: null,
+    actions: {
+      start: () => turns.runExclusive(start),
+      signIn: (request) => turns.runExclusive(() => signIn(request)),
+      signOut: () => turns.runExclusive(signOut),
+    },
+  }));
+  return session;
+}
+
+/** The screens and the background job share one session, and so one database connection. */
+export const sessionOf = memoize(createSession);

@@ -1,0 +1,6 @@
+/** Null for a blank field, and NaN for anything but a whole number. */
+export function typedNumber(typed: string): number | null {
+  const digits = typed.normalize("NFKC").trim();
+  if (digits === "") return null;
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}
