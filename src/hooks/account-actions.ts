@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import { overlays } from "@/context/overlays";
+import { usePlanner } from "@/context/planner";
+import { useSessionActions } from "@/context/session";
+import { countUnsent } from "@/db/outbox";
+import { picturesToUpload } from "@/db/pictures";
+import { t } from "@/i18n/i18n";
+import { calls } from "@/services/api/calls";
+import { asSentences } from "@/utils/words";
+import { useAction, type Action } from "./actions";
+
+type Person = { id: string; displayName: string };
+
+export function useSignOut(): Action {
+  const { database } = usePlanner();
+  const { signOut } = useSessionActions();
+  return useAction(async () => {
+    const count = await database.read(
+      async (db) =>
+        (await countUnsent(db)) + (await picturesToUpload(db)).length
+    );
+    const isSure = await overlays.confirm({
+      icon: "signOut",
+      tone: count > 0 ? "red" : "amber",
+      title: t("settings.signOutQuestion"),
+      message: asSentences(
+        count > 0 && t("settings.signOutUnsent", { count }),
+        t("settings.signOutEffect")
+      ),
+      accept: { label: t("settings.signOut"), icon: "signOut" },
+    });
+    if (isSure) await signOut();
+  });
+}
+
+export function useEndLink(): Action<Person> {
+  const navigation = useNavigation();
+  const { call, sync, state } = usePlanner();
+  return useAction(async ({ id, displayName: name }) => {
+    const isClient = state
+      .getState()
+      .clients.some((client) => client.id === id);
+    const isSure = await overlays.confirm({
+      icon: "unlink",
+      tone: "red",
+      title: t("links.endQuestion", { name }),
+      message: t(isClient ? "links.endWithClient" : "links.endWithSupporter", {
+        name,
+      }),
+      accept: { label: t("links.end"), icon: "unlink" },
+    });
+    if (!isSure) return;
+    // Edits that are still unsent would go with the link.
+    await sync();
+    await call(calls.unlink(id));
+    if (isClient) navigation.goBack();
+    await sync();
+  });
+}
+
+export function useExport(): Action<Person> {
+  const { call, sync, services } = usePlanner();
+  return useAction(async ({ id, displayName: name }) => {
+    await sync();
+    await services.documents.shareFile({
+      name: `${t("settings.exportName", { name })}.zip`,
+      mimeType: "application/zip",
+      content: await call(calls.exportAccount(id)),
+    });
+  });
+}

@@ -1,0 +1,34 @@
+import { overlays } from "@/context/overlays";
+import { t } from "@/i18n/i18n";
+
+export function confirmRemoval(name: string): Promise<boolean> {
+  return overlays.confirm({
+    icon: "remove",
+    tone: "red",
+    title: t("form.removeQuestion", { name }),
+    accept: { label: t("common.remove"), icon: "remove" },
+  });
+}
+
+export function confirmLeaving(): Promise<boolean> {
+  return overlays.confirm({
+    icon: "edit",
+    tone: "red",
+    title: t("form.leaveQuestion"),
+    accept: { label: t("form.leave"), icon: "remove" },
+    decline: t("form.stay"),
+  });
+}
+
+export function confirmDeletion(
+  title: string,
+  message?: string
+): Promise<boolean> {
+  return overlays.confirm({
+    icon: "remove",
+    tone: "red",
+    title: t("common.deleteQuestion", { title }),
+    message,
+    accept: { label: t("common.delete"), icon: "remove" },
+  });
+}

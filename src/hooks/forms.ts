@@ -1,0 +1,47 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
+import type { z } from "zod";
+import { t } from "@/i18n/i18n";
+import { useAction, type Action } from "./actions";
+
+export type Form<T extends FieldValues> = UseFormReturn<T, unknown, T>;
+export type FormSchema<T> = z.ZodType<T, T>;
+
+const inPlainWords: z.core.$ZodErrorMap = (issue) => {
+  if (issue.code === "too_big")
+    return t("form.tooLong", { count: Number(issue.maximum) });
+  if (issue.code === "too_small") {
+    return issue.minimum === 1 ?
+        t("form.required")
+      : t("form.tooShort", { count: Number(issue.minimum) });
+  }
+  return t(
+    issue.code === "invalid_format" && issue.format === "email" ?
+      "form.notEmail"
+    : "form.invalid"
+  );
+};
+
+/** A form that checks its values by the rules that the server uses. */
+export function useCheckedForm<T extends FieldValues>(
+  schema: FormSchema<T>,
+  initial: T
+): Form<T> {
+  return useForm<T, unknown, T>({
+    defaultValues: initial as DefaultValues<T>,
+    resolver: zodResolver(schema, { error: inPlainWords }),
+  });
+}
+
+/** Sends a form if it is valid. A failure is for the form to show. */
+export function useSubmit<T extends FieldValues>(
+  form: Form<T>,
+  send: (values: T) => Promise<unknown>
+): Action {
+  return useAction(() => form.handleSubmit(send)(), "inline");
+}
