@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, ScrollView, StyleSheet } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { size, space } from "@/constants/theme";
+import { useDialog, type Confirmation } from "@/context/overlays";
+import { useIsLandscape } from "@/hooks/layout";
+import { useSpokenText } from "@/hooks/speech";
+import { useSteadyPress } from "@/hooks/steady-press";
+import { asSentences } from "@/utils/words";
+import { usePalette } from "@/utils/use-palette";
+import { Emblem } from "./Badge";
+import { Button } from "./Button";
+import { Card } from "./Card";
+import { Heading, Text } from "./Text";
+
+type Props = Confirmation & { answer: (accepted: boolean) => void };
+
+function Dialog({
+  icon,
+  tone,
+  title,
+  message,
+  accept,
+  decline,
+  answer,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { shield } = useSteadyPress();
+  useSpokenText(asSentences(title, message));
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={() => answer(false)}
+    >
+      <SafeAreaView style={{ flex: 1, backgroundColor: usePalette().backdrop }}>
+        <ScrollView contentContainerStyle={styles.middle}>
+          <Card style={[styles.card, shield]}>
+            <Emblem icon={icon} tone={tone} size={useIsLandscape() ? 48 : 72} />
+            <Heading centered>{title}</Heading>
+            {message && (
+              <Text color="inkSoft" centered>
+                {message}
+              </Text>
+            )}
+            {accept && (
+              <Button
+                {...accept}
+                tone={tone === "red" ? "red" : "blue"}
+                onPress={() => answer(true)}
+              />
+            )}
+            <Button
+              label={decline ?? t(accept ? "common.cancel" : "common.ok")}
+              icon={accept && "close"}
+              onPress={() => answer(false)}
+            />
+          </Card>
+        </ScrollView>
+      </SafeAreaView>
+    </Modal>
+  );
+}
+
+export function DialogHost(): ReactNode {
+  const dialog = useDialog();
+  return dialog && <Dialog {...dialog} />;
+}
+
+const styles = StyleSheet.create({
+  middle: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: space.lg,
+  },
+  card: { width: "100%", maxWidth: size.dialog },
+});

@@ -1,0 +1,64 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { radius, space } from "@/constants/theme";
+import { reportFailure } from "@/hooks/failures";
+import { usePalette } from "@/utils/use-palette";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export function SwipeToDelete({
+  onDelete,
+  children,
+}: PropsWithChildren<{ onDelete: () => Promise<unknown> }>): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  // A hidden panel must not be a stop for the keyboard or a screen reader.
+  const [isRevealed, setRevealed] = useState(false);
+  return (
+    <Swipeable
+      overshootRight={false}
+      dragOffsetFromRightEdge={space.xl}
+      onSwipeableOpenStartDrag={() => setRevealed(true)}
+      onSwipeableClose={() => setRevealed(false)}
+      renderRightActions={(_progress, _drag, { close }) => (
+        <View style={styles.slot}>
+          {isRevealed && (
+            <Touchable
+              style={[
+                styles.panel,
+                { backgroundColor: palette.red, borderColor: palette.redEdge },
+              ]}
+              onPress={() => {
+                close();
+                onDelete().catch(reportFailure);
+              }}
+            >
+              <Icon name="remove" color="onRed" />
+              <Text variant="label" color="onRed">
+                {t("common.delete")}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { width: 112, paddingLeft: space.sm },
+  panel: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,69 @@
+import { hasEnded, repeats } from "@picture-steps/core/series";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useTimed } from "@/context/clock";
+import { useToday } from "@/context/owner";
+import type { FoundItem } from "@/db/agenda";
+import { useAction } from "@/hooks/actions";
+import { useOccurrenceActions } from "@/hooks/occurrence-actions";
+import { Button } from "../Button";
+import { MoveDaySheet } from "./MoveDaySheet";
+
+/** What can be changed about one day of an event, and the way to delete the event. */
+export function EventChanges({ item, event }: FoundItem): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = useOccurrenceActions();
+  const today = useToday();
+  const isOver = useTimed((now) => hasEnded(event, now));
+  const [isMoving, setMoving] = useState(false);
+  const remove = useAction(async () => {
+    if (await actions.remove(item)) navigation.goBack();
+  });
+  const { done, cancelled } = item;
+  const isOpenDay = item.day >= today && !done;
+  return (
+    <>
+      {item.instruction && item.day <= today && (done || !cancelled) && (
+        <Button
+          label={t(done ? "event.notDone" : "event.markDone")}
+          icon={done ? "undo" : "done"}
+          onPress={() => actions.setDone(item, !done)}
+        />
+      )}
+      {isOpenDay && cancelled && (
+        <Button
+          label={t("event.restoreDay")}
+          icon="undo"
+          onPress={() => actions.setCancelled(item, false)}
+        />
+      )}
+      {isOpenDay && !cancelled && (repeats(item.details) || item.moved) && (
+        <>
+          <Button
+            label={t("event.moveDay")}
+            icon="move"
+            onPress={() => setMoving(true)}
+          />
+          <Button
+            label={t("event.cancelDay")}
+            icon="cancelled"
+            onPress={() => actions.setCancelled(item, true)}
+          />
+        </>
+      )}
+      {!isOver && (
+        <Button
+          label={t("common.delete")}
+          icon="remove"
+          tone="danger"
+          onPress={remove.run}
+        />
+      )}
+      {isMoving && (
+        <MoveDaySheet item={item} onClose={() => setMoving(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { dayOf, timeOf, toInstant, toLocal } from "@picture-steps/core/zones";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { useOwner } from "@/context/owner";
+import type { AgendaItem } from "@/db/agenda";
+import { usePlanningWindow } from "@/hooks/agenda";
+import { plannedDay } from "@/hooks/event-form";
+import { useCheckedForm, useSubmit } from "@/hooks/forms";
+import { useOccurrenceActions } from "@/hooks/occurrence-actions";
+import { DateTimeField } from "../form/DateTimeField";
+import { Submit } from "../form/Submit";
+import { Inline } from "../Layout";
+import { Sheet } from "../Sheet";
+import { Text } from "../Text";
+
+export function MoveDaySheet({
+  item,
+  onClose,
+}: {
+  item: AgendaItem;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { tz } = useOwner();
+  const { move } = useOccurrenceActions();
+  const local = toLocal(item.startsAt, tz);
+  const schema = z.object({
+    date: plannedDay(usePlanningWindow()),
+    time: z.string(),
+  });
+  const form = useCheckedForm(schema, {
+    date: dayOf(local),
+    time: timeOf(local),
+  });
+  const { control } = form;
+  const submit = useSubmit(form, ({ date, time }) =>
+    move(item, toInstant(`${date}T${time}`, tz)).then(onClose)
+  );
+  return (
+    <Sheet title={t("event.moveDay")} onClose={onClose}>
+      <Text color="inkSoft">{t("event.moveDayHint")}</Text>
+      <Inline gap="md" wrap>
+        <DateTimeField
+          control={control}
+          name="date"
+          mode="date"
+          label={t("eventEditor.date")}
+        />
+        <DateTimeField
+          control={control}
+          name="time"
+          mode="time"
+          label={t("eventEditor.time")}
+        />
+      </Inline>
+      <Submit action={submit} label={t("event.move")} icon="move" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { useController, type FieldValues } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { useFormats } from "@/context/clock";
+import { useServices } from "@/context/services";
+import { Field } from "./Field";
+import type { Bound } from "./TextField";
+
+type Props<T extends FieldValues> = Bound<T> & {
+  mode: "date" | "time";
+  label: string;
+};
+
+export function DateTimeField<T extends FieldValues>({
+  control,
+  name,
+  mode,
+  label,
+}: Props<T>): ReactNode {
+  const { DateTimeInput } = useServices();
+  const formats = useFormats();
+  const { field, fieldState } = useController({ control, name });
+  // A field that is being cleared renders once more before it goes.
+  if (!field.value) return null;
+  const display =
+    mode === "date" ?
+      formats.shortDay(field.value)
+    : formats.clock(field.value);
+  return (
+    <View style={styles.field}>
+      <Field label={label} error={fieldState.error?.message}>
+        <DateTimeInput
+          mode={mode}
+          label={label}
+          value={field.value}
+          display={display}
+          onChange={field.onChange}
+        />
+      </Field>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, maxWidth: "100%", alignSelf: "stretch" },
+});

@@ -1,0 +1,117 @@
+import { weekdayOf } from "@picture-steps/core/days";
+import type { Period, Progress } from "@picture-steps/core/progress";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { BarChart } from "react-native-gifted-charts";
+import { radius, space } from "@/constants/theme";
+import { useFormats } from "@/context/clock";
+import { usePalette } from "@/utils/use-palette";
+import { asSentences } from "@/utils/words";
+import { Text } from "../Text";
+
+const HEIGHT = 120;
+
+type Props = { period: Period; bars: Progress["bars"] };
+
+/** Each bar's outline is what was planned, and its fill what was done. */
+export function DoneChart({ period, bars }: Props): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const formats = useFormats();
+  const [width, setWidth] = useState(0);
+  const slot = width / bars.length;
+  const barWidth = Math.min(56, slot * 0.62);
+  const labelOf = {
+    week: (day: string) => formats.shortWeekday(weekdayOf(day)),
+    month: formats.dayOfMonth,
+    year: formats.monthInitial,
+  }[period];
+  const nameOf = period === "year" ? formats.month : formats.shortDay;
+  const data = bars.map(({ planned, done }) => ({
+    value: planned,
+    barInnerComponent: () =>
+      planned > 0 && (
+        <View
+          style={[
+            styles.bar,
+            {
+              backgroundColor: palette.well,
+              borderColor: done === planned ? palette.green : palette.edge,
+            },
+          ]}
+        >
+          <View
+            style={{
+              height: `${(100 * done) / planned}%`,
+              backgroundColor: palette.green,
+            }}
+          />
+        </View>
+      ),
+  }));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={asSentences(
+        ...bars.map(
+          (bar) => `${nameOf(bar.from)}: ${t("progress.doneOf", bar)}`
+        )
+      )}
+      style={styles.still}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <View style={[styles.plot, { borderColor: palette.divider }]}>
+        {width > 0 && (
+          <BarChart
+            data={data}
+            height={HEIGHT}
+            width={width}
+            maxValue={Math.max(1, ...bars.map(({ planned }) => planned))}
+            barWidth={barWidth}
+            spacing={slot - barWidth}
+            initialSpacing={(slot - barWidth) / 2}
+            endSpacing={0}
+            frontColor="transparent"
+            yAxisLabelWidth={0}
+            yAxisThickness={0}
+            xAxisThickness={0}
+            yAxisExtraHeight={0}
+            hideAxesAndRules
+            disablePress
+            disableScroll
+          />
+        )}
+      </View>
+      <View style={styles.axis}>
+        {bars.map(({ from }) => (
+          <Text
+            key={from}
+            variant="axis"
+            color="inkSoft"
+            centered
+            maxFontSizeMultiplier={1.2}
+            style={styles.label}
+          >
+            {labelOf(from)}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  still: { pointerEvents: "none" },
+  plot: { height: HEIGHT + space.sm, overflow: "hidden", borderBottomWidth: 1 },
+  bar: {
+    flex: 1,
+    justifyContent: "flex-end",
+    overflow: "hidden",
+    borderRadius: radius.cell,
+    borderWidth: 1,
+  },
+  axis: { flexDirection: "row", paddingTop: space.xs },
+  label: { flex: 1 },
+});

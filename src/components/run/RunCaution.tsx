@@ -1,0 +1,76 @@
+import type { Caution } from "@picture-steps/core/status";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import type { AgendaItem } from "@/db/agenda";
+import { useWhenWords } from "@/hooks/agenda";
+import { useReadAloud } from "@/hooks/speech";
+import { useSteadyPress } from "@/hooks/steady-press";
+import { asSentences } from "@/utils/words";
+import { Emblem } from "../Badge";
+import { Button } from "../Button";
+import { statusTones } from "../calendar/StatusBadge";
+import { Column, Inline } from "../Layout";
+import { ListenButton } from "../ListenButton";
+import { Thumbnail } from "../pictures/Picture";
+import { Stage } from "../Stage";
+import { Heading, Text } from "../Text";
+
+type Props = { item: AgendaItem; caution: Caution; onGoOn: () => void };
+
+/** Says that something is done, missed or not due before it is started. Stopping is the easy way. */
+export function RunCaution({ item, caution, onGoOn }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { steady, shield } = useSteadyPress();
+  const status =
+    caution === "early" || caution === "practice" ? "coming" : caution;
+  const title = t(`caution.${caution}.title`);
+  const message = t(`caution.${caution}.message`, {
+    title: item.details.title,
+    when: useWhenWords()(item),
+  });
+  const spoken = asSentences(title, message);
+  useReadAloud(spoken);
+  return (
+    <Stage
+      style={shield}
+      lead={
+        <>
+          <Inline gap="lg" style={styles.signs}>
+            <Thumbnail id={item.pictureId} fallback="upcoming" side={120} />
+            <Emblem icon={status} tone={statusTones[status]} size={120} />
+          </Inline>
+          <Heading variant="step" centered>
+            {title}
+          </Heading>
+          <Text variant="body" color="inkSoft" centered>
+            {message}
+          </Text>
+        </>
+      }
+      footer={
+        <Column>
+          <Button
+            large
+            label={t(`caution.${caution}.goOn`)}
+            icon="start"
+            onPress={steady(onGoOn)}
+          />
+          <Button
+            large
+            label={t("caution.stop")}
+            icon="previous"
+            tone="blue"
+            onPress={steady(navigation.goBack)}
+          />
+        </Column>
+      }
+    >
+      <ListenButton text={spoken} />
+    </Stage>
+  );
+}
+
+const styles = StyleSheet.create({ signs: { justifyContent: "center" } });

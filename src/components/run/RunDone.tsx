@@ -1,0 +1,113 @@
+import { addDays } from "@picture-steps/core/days";
+import { dueOrNext } from "@picture-steps/core/status";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { radius, space } from "@/constants/theme";
+import { useMinute } from "@/context/clock";
+import { useOwner, useToday } from "@/context/owner";
+import { useSessionPhase } from "@/context/session";
+import { useAgenda, useWhenWords } from "@/hooks/agenda";
+import { useReadAloud } from "@/hooks/speech";
+import { useSteadyPress } from "@/hooks/steady-press";
+import { usePalette } from "@/utils/use-palette";
+import { asSentences } from "@/utils/words";
+import { Button } from "../Button";
+import { StatusBadge } from "../calendar/StatusBadge";
+import { Icon } from "../Icon";
+import { Column } from "../Layout";
+import { Thumbnail } from "../pictures/Picture";
+import { Row } from "../Row";
+import { Stage } from "../Stage";
+import { Heading, Text } from "../Text";
+
+function useGoHome(): () => void {
+  const navigation = useNavigation();
+  const isSignedIn = useSessionPhase() === "signedIn";
+  return () => {
+    // A reminder can open a run over an editor, whose draft must stay.
+    const isOverEditor = navigation
+      .getState()
+      ?.routes.some(({ name }) => /Editor|Builder/.test(name));
+    if (isSignedIn && !isOverEditor)
+      navigation.dispatch(StackActions.popTo("Tabs", { screen: "Upcoming" }));
+    else navigation.goBack();
+  };
+}
+
+export function RunDone({ title }: { title: string }): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { steady, shield } = useSteadyPress();
+  const { isClient } = useOwner();
+  const agenda = useAgenda({ from: addDays(today, -1), to: addDays(today, 1) });
+  const items = agenda.isFetching ? undefined : agenda.data;
+  const next = dueOrNext(items ?? [], useMinute());
+  const whenWords = useWhenWords();
+  const message = t(isClient ? "run.previewOver" : "run.doneMessage", {
+    title,
+  });
+  const spoken =
+    items ?
+      asSentences(
+        message,
+        next && t("run.nextIs", { title: next.details.title }),
+        next && whenWords(next)
+      )
+    : null;
+  useReadAloud(spoken);
+  return (
+    <Stage
+      style={shield}
+      lead={
+        <Column style={styles.reward}>
+          <View style={[styles.disc, { backgroundColor: usePalette().green }]}>
+            <Icon name="done" color="onGreen" size={72} />
+          </View>
+          <Heading variant="step">{t("run.done")}</Heading>
+          <Text variant="body" color="inkSoft" centered role="status">
+            {message}
+          </Text>
+        </Column>
+      }
+      footer={
+        <Button
+          large
+          label={t("run.home")}
+          icon="upcoming"
+          tone="blue"
+          onPress={steady(useGoHome())}
+        />
+      }
+    >
+      {next && (
+        <>
+          <Text variant="label" color="inkSoft">
+            {t("run.comesNext")}
+          </Text>
+          <Row
+            lead={
+              <Thumbnail id={next.pictureId} fallback="upcoming" side={88} />
+            }
+            title={next.details.title}
+            detail={whenWords(next)}
+          >
+            <StatusBadge item={next} showsComing />
+          </Row>
+        </>
+      )}
+    </Stage>
+  );
+}
+
+const styles = StyleSheet.create({
+  reward: { alignItems: "center", paddingVertical: space.lg },
+  disc: {
+    width: 136,
+    height: 136,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+  },
+});

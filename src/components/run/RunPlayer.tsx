@@ -1,0 +1,174 @@
+import { limits } from "@picture-steps/core/limits";
+import { answerFault } from "@picture-steps/core/runs";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "@/constants/theme";
+import { useOwner } from "@/context/owner";
+import type { RunStart } from "@/db/run-start";
+import { useOpenRun } from "@/hooks/runs";
+import { useReadAloud } from "@/hooks/speech";
+import { useSteadyPress } from "@/hooks/steady-press";
+import { asSentences } from "@/utils/words";
+import { Badge } from "../Badge";
+import { Failure } from "../Banner";
+import { Button } from "../Button";
+import { FillBar } from "../FillBar";
+import { Column, Inline } from "../Layout";
+import { ListenButton } from "../ListenButton";
+import { Picture } from "../pictures/Picture";
+import { Stage } from "../Stage";
+import { Text } from "../Text";
+import { AnswerInput } from "./AnswerInput";
+import { RunDone } from "./RunDone";
+import { StepTimer } from "./StepTimer";
+
+/** Beyond this many, pieces get too small to tell apart. */
+const MOST_PIECES = 12;
+/** A longer text gets smaller type, to leave its picture room. */
+const LONG_TEXT = 80;
+
+type PositionProps = { number: number; count: number; label: string };
+
+function Position({ number, count, label }: PositionProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Inline gap="md">
+      {useOwner().isClient && (
+        <Badge icon="preview" tone="amber" label={t("run.preview")} />
+      )}
+      <Column fill>
+        <FillBar
+          label={label}
+          share={number / count}
+          color="blue"
+          pieces={count > MOST_PIECES ? 1 : count}
+        />
+      </Column>
+      <Text variant="action" role="status">
+        {t("run.position", { number, total: count })}
+      </Text>
+    </Inline>
+  );
+}
+
+/** Leads through the steps, then the survey, then says that it is done. */
+export function RunPlayer({ start }: { start: RunStart }): ReactNode {
+  const { t } = useTranslation();
+  const { steps, questions } = start;
+  const run = useOpenRun(start);
+  const { steady, shield } = useSteadyPress();
+  const [refusedAt, setRefusedAt] = useState<number | null>(null);
+
+  const { position, answers, timers } = run.place;
+  const step = steps.at(position);
+  const question = step ? undefined : questions[position - steps.length];
+  const [number, count] =
+    step ?
+      [position + 1, steps.length]
+    : [position - steps.length + 1, questions.length];
+  const where = t(step ? "run.stepOf" : "run.questionOf", {
+    number,
+    total: count,
+  });
+  const isLast = position === steps.length + questions.length - 1;
+  const fault = question && answerFault(question, answers[question.id]);
+  const complaint =
+    fault && refusedAt === position ?
+      t(`survey.${fault}`, { count: limits.textAnswer })
+    : null;
+
+  const text = step?.text ?? question?.prompt ?? "";
+  const choices =
+    question?.type === "yesno" ?
+      [t("survey.yesOrNo")]
+    : (question?.options ?? []);
+  const spoken = step ? text : asSentences(text, ...choices);
+  useReadAloud(
+    run.isFinished ? null : (complaint ?? spoken),
+    asSentences(where, text)
+  );
+
+  if (run.isFinished) return <RunDone title={start.title} />;
+
+  const words = (
+    <Text variant={text.length > LONG_TEXT ? "heading" : "step"} centered>
+      {text}
+    </Text>
+  );
+  return (
+    <Stage
+      style={shield}
+      contentKey={position}
+      top={<Position number={number} count={count} label={where} />}
+      lead={
+        step?.pictureId ?
+          <Picture
+            id={step.pictureId}
+            label={step.text}
+            style={styles.picture}
+          />
+        : <>
+            {words}
+            {question && <ListenButton text={spoken} />}
+          </>
+      }
+      footer={
+        <View style={styles.buttons}>
+          <Button
+            large
+            label={t("common.back")}
+            icon="previous"
+            disabled={position === 0}
+            style={styles.back}
+            onPress={steady(run.back)}
+          />
+          <Button
+            large
+            label={t(
+              !isLast ? "run.next"
+              : step ? "run.finish"
+              : "survey.submit"
+            )}
+            icon={isLast ? "done" : "next"}
+            tone={
+              fault ? "plain"
+              : isLast ?
+                "green"
+              : "blue"
+            }
+            style={styles.next}
+            onPress={fault ? () => setRefusedAt(position) : steady(run.next)}
+          />
+        </View>
+      }
+    >
+      {step?.pictureId && words}
+      {step?.durationSec ?
+        <Inline gap="lg">
+          <ListenButton text={spoken} subject={where} />
+          <StepTimer
+            seconds={step.durationSec}
+            startedAt={timers[step.id]}
+            onRestart={() => run.restartTimer(step.id)}
+          />
+        </Inline>
+      : step && <ListenButton text={spoken} />}
+      <Failure message={complaint} />
+      {question && (
+        <AnswerInput
+          question={question}
+          value={answers[question.id]}
+          onChange={(value) => run.answer(question.id, value)}
+        />
+      )}
+    </Stage>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { flexGrow: 1, minHeight: 160 },
+  buttons: { flexDirection: "row", gap: space.md },
+  back: { flex: 4, paddingHorizontal: space.sm },
+  next: { flex: 5, paddingHorizontal: space.sm },
+});

@@ -1,0 +1,68 @@
+import { SECOND } from "@picture-steps/core/days";
+import { clamp, noop } from "es-toolkit";
+import { useEffect, useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { size } from "@/constants/theme";
+import { useTimed } from "@/context/clock";
+import { useServices } from "@/context/services";
+import { useAnnouncement } from "@/hooks/speech";
+import { IconButton } from "../Button";
+import { FillBar } from "../FillBar";
+import { Icon } from "../Icon";
+import { Column, Inline } from "../Layout";
+import { Text } from "../Text";
+
+type Props = { seconds: number; startedAt: number; onRestart: () => void };
+
+/** Counts from the wall clock, so neither rotation nor the background holds it up. */
+export function StepTimer({ seconds, startedAt, onRestart }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { sound } = useServices();
+  const left = useTimed((now) =>
+    clamp(seconds - Math.floor((now - startedAt) / SECOND), 0, seconds)
+  );
+  const isOver = left === 0;
+  const wasOver = useRef(isOver);
+  useEffect(() => {
+    if (isOver && !wasOver.current) sound.chime().catch(noop);
+    wasOver.current = isOver;
+  }, [isOver, sound]);
+  useAnnouncement(isOver ? t("run.timeIsUp") : null);
+  const time = `${Math.floor(left / 60)}:${String(left % 60).padStart(2, "0")}`;
+  return (
+    <Inline fill>
+      <Column gap="xs" fill>
+        <FillBar
+          label={t("run.timer")}
+          share={left / seconds}
+          color="amberEdge"
+          height={28}
+        />
+        <Inline style={styles.words}>
+          {isOver && <Icon name="done" color="greenInk" />}
+          <Text
+            variant="label"
+            color={isOver ? "greenInk" : "inkSoft"}
+            role={isOver ? "alert" : "timer"}
+          >
+            {isOver ? t("run.timeIsUp") : t("time.left", { time })}
+          </Text>
+        </Inline>
+      </Column>
+      {isOver && (
+        <IconButton
+          label={t("run.restartTimer")}
+          icon="retry"
+          style={styles.restart}
+          onPress={onRestart}
+        />
+      )}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { justifyContent: "center" },
+  restart: { width: size.runnerButton, height: size.runnerButton },
+});
