@@ -1,0 +1,48 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { DialogHost } from "@/components/DialogHost";
+import { overlays } from "@/context/overlays";
+import { ChosenClientProvider } from "@/context/owner";
+import { PlannerContext } from "@/context/planner";
+import { listEditorDrafts } from "@/db/drafts";
+import { useSnapshot } from "@/hooks/local-query";
+import { useLostEditToast } from "@/hooks/problems";
+import { useUpkeep } from "@/hooks/upkeep";
+import type { Planner } from "@/sync/planner";
+import { AccountStack, Navigation } from "./Navigator";
+import { ReminderOpener } from "./ReminderOpener";
+import { stateWithDrafts } from "./restored-editors";
+
+function Upkeep(): ReactNode {
+  useUpkeep();
+  useLostEditToast();
+  useEffect(() => overlays.clear, []);
+  return null;
+}
+
+function AccountNavigator(): ReactNode {
+  const drafts = useSnapshot(listEditorDrafts);
+  const [isReady, setReady] = useState(false);
+  if (drafts.isPending) return null;
+  return (
+    <ChosenClientProvider>
+      <Navigation
+        initialState={stateWithDrafts(drafts.data ?? [])}
+        onReady={() => setReady(true)}
+      >
+        <AccountStack />
+        {isReady && <ReminderOpener />}
+      </Navigation>
+      {/* After the screens, so that their first reads go ahead of its work. */}
+      <Upkeep />
+    </ChosenClientProvider>
+  );
+}
+
+export function AccountApp({ planner }: { planner: Planner }): ReactNode {
+  return (
+    <PlannerContext value={planner}>
+      <AccountNavigator />
+      <DialogHost />
+    </PlannerContext>
+  );
+}

@@ -1,0 +1,41 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { isEqual } from "es-toolkit";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { isRunOpen } from "@/context/active-run";
+import { overlays } from "@/context/overlays";
+import { usePlanner } from "@/context/planner";
+import { useReminderTaps } from "@/hooks/reminder-taps";
+
+/** Opens the Runner of a tapped reminder, or its event where there are no steps. */
+export function ReminderOpener(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ownerId = usePlanner().accountId;
+  useReminderTaps(async ({ title, occurrence, instructionId }) => {
+    const name = instructionId ? "Runner" : "EventDetail";
+    const params =
+      instructionId ?
+        { ownerId, instructionId, occurrence }
+      : { ownerId, ...occurrence };
+    const top = navigation.getState()?.routes.at(-1);
+    if (isRunOpen()) {
+      const wantsToSwitch =
+        !isEqual(top?.params, params) &&
+        (await overlays.confirm({
+          icon: "reminder",
+          tone: "amber",
+          title,
+          message: t("reminders.duringRun"),
+          accept: { label: t("reminders.openNow"), icon: "start" },
+          decline: t("reminders.finishFirst"),
+        }));
+      if (!wantsToSwitch) return;
+    }
+    const replacesTop = top?.name === "Runner" || top?.name === "EventDetail";
+    navigation.dispatch(
+      StackActions[replacesTop ? "replace" : "push"](name, params)
+    );
+  });
+  return null;
+}

@@ -1,0 +1,151 @@
+import { addDays, type DayRange } from "@picture-steps/core/days";
+import { upcomingDays } from "@picture-steps/core/planning-window";
+import { dueOrNext } from "@picture-steps/core/status";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AddButton } from "@/components/AddButton";
+import { AgendaList } from "@/components/calendar/AgendaList";
+import {
+  ChangeNotices,
+  RemindersOffNotice,
+} from "@/components/calendar/Notices";
+import { NowCard } from "@/components/calendar/NowCard";
+import { EmptyState } from "@/components/EmptyState";
+import { Loaded, Waiting } from "@/components/Loaded";
+import { OwnerScreen } from "@/components/OwnerScreen";
+import { Page } from "@/components/Page";
+import { PaperButtons } from "@/components/PaperButtons";
+import { Section } from "@/components/Section";
+import { useMinute } from "@/context/clock";
+import { useToday } from "@/context/owner";
+import { useAccount, usePlannerState, useSimpleView } from "@/context/planner";
+import { useServices } from "@/context/services";
+import type { AgendaItem } from "@/db/agenda";
+import { useAgenda, useHasEvents } from "@/hooks/agenda";
+import { useIsLandscape } from "@/hooks/layout";
+import { usePaper } from "@/hooks/paper";
+
+function NothingPlanned(): ReactNode {
+  const { t } = useTranslation();
+  const isSimple = useSimpleView();
+  const hasEvents = useHasEvents();
+  const received = usePlannerState(({ firstPull, connection }) =>
+    connection === "ok" ? firstPull : null
+  );
+  if (received !== null)
+    return <Waiting message={t("upcoming.firstPull", { count: received })} />;
+  if (hasEvents === undefined) return null;
+  return (
+    <EmptyState
+      icon="upcoming"
+      message={t(
+        isSimple ? "upcoming.nothingToday"
+        : hasEvents ? "upcoming.nothingThisWeek"
+        : "upcoming.empty"
+      )}
+    />
+  );
+}
+
+function WeekOnPaper({ week }: { week: DayRange }): ReactNode {
+  const { t } = useTranslation();
+  const paper = usePaper();
+  return (
+    <Section title={t("paper.week")}>
+      <PaperButtons name={t("paper.week")} page={() => paper.week(week)} />
+    </Section>
+  );
+}
+
+function Agenda({
+  all,
+  week,
+}: {
+  all: AgendaItem[];
+  week: DayRange;
+}): ReactNode {
+  const isSimple = useSimpleView();
+  const isLandscape = useIsLandscape();
+  const now = useMinute();
+  const today = week.from;
+  const items = useMemo(
+    () => all.filter(({ day }) => (isSimple ? day === today : day >= today)),
+    [all, isSimple, today]
+  );
+  const current = useMemo(() => dueOrNext(all, now), [all, now]);
+  const card = current && <NowCard item={current} />;
+  return (
+    <View style={styles.panes}>
+      {isLandscape && card && (
+        <View style={styles.pane}>
+          <Page>{card}</Page>
+        </View>
+      )}
+      <View style={styles.pane}>
+        <AgendaList
+          items={items}
+          header={
+            <>
+              <RemindersOffNotice />
+              <ChangeNotices />
+              {!isLandscape && card}
+            </>
+          }
+          footer={
+            items.length === 0 ?
+              <NothingPlanned />
+            : !isSimple && <WeekOnPaper week={week} />
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+export function UpcomingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { system } = useServices();
+  const { futureDaysLimit, simpleView } = useAccount();
+  const week = upcomingDays(useToday(), futureDaysLimit);
+  // From yesterday, because a late event may still be due after midnight.
+  const agenda = useAgenda({ ...week, from: addDays(week.from, -1) });
+  return (
+    <OwnerScreen
+      title={t(simpleView ? "time.today" : "tabs.Upcoming")}
+      left={
+        simpleView ?
+          {
+            label: t("simpleView.unlock"),
+            icon: "lock",
+            onPress: () => navigation.navigate("LeaveSimpleView"),
+          }
+        : null
+      }
+      right={{
+        label: t("days.title"),
+        icon: "days",
+        onPress: () => navigation.navigate("DayPicker"),
+      }}
+    >
+      <Loaded query={agenda}>
+        {(all) => <Agenda all={all} week={week} />}
+      </Loaded>
+      {!simpleView && (
+        <AddButton
+          label={t("upcoming.add")}
+          onPress={() =>
+            navigation.navigate("EventEditor", { id: system.newId() })
+          }
+        />
+      )}
+    </OwnerScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: "row" },
+  pane: { flex: 1 },
+});

@@ -1,0 +1,119 @@
+import { StackActions } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useAnimatedRef } from "react-native-reanimated";
+import { Button } from "@/components/Button";
+import { EditorLoader, EditorScreen } from "@/components/form/EditorScreen";
+import { TextField } from "@/components/form/TextField";
+import { ReadyMadeSheet } from "@/components/instructions/ReadyMadeSheet";
+import { StepList } from "@/components/instructions/StepList";
+import { Page, type PageRef } from "@/components/Page";
+import { Heading } from "@/components/Text";
+import { useOwner } from "@/context/owner";
+import { useAccount } from "@/context/planner";
+import { useEditorStart, type EditorStart } from "@/hooks/editor";
+import {
+  isBlankStep,
+  useInstructionEditor,
+  type InstructionValues,
+} from "@/hooks/instruction-form";
+import { useRoutine } from "@/hooks/instructions";
+import type { RouteProps } from "../routes";
+
+type Props = RouteProps<"InstructionEditor">;
+
+function InstructionForm({
+  start,
+  navigation,
+  route,
+}: Props & {
+  start: EditorStart<"instruction", InstructionValues>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const ownerId = useOwner().id;
+  const isSupport = useAccount().role === "support";
+  const page: PageRef = useAnimatedRef();
+  const editor = useInstructionEditor(start);
+  const { control, getValues, reset } = editor.form;
+  const { id, isForEvent } = route.params;
+  const survey = useRoutine(id).data?.survey;
+  const isBlank = useWatch({
+    control,
+    name: "steps",
+    compute: (steps) => steps.every(isBlankStep),
+  });
+  const [isBrowsing, setBrowsing] = useState(false);
+
+  function leave(): void {
+    if (isForEvent)
+      navigation.dispatch(
+        StackActions.popTo(
+          "EventEditor",
+          { createdInstructionId: id },
+          { merge: true }
+        )
+      );
+    else navigation.goBack();
+  }
+
+  function takeReadyMade({ title, steps }: InstructionValues): void {
+    reset({ title: getValues("title") || title, steps });
+    setBrowsing(false);
+  }
+
+  return (
+    <EditorScreen
+      title={t(
+        start.record ? "instructionEditor.edit" : "instructionEditor.new"
+      )}
+      hasErrors={editor.hasErrors}
+      onSave={() => editor.save(leave)}
+    >
+      <Page ref={page}>
+        {isBlank && (
+          <Button
+            label={t("instructionEditor.readyMade")}
+            icon="readyMade"
+            onPress={() => setBrowsing(true)}
+          />
+        )}
+        <TextField control={control} name="title" label={t("common.title")} />
+        <Heading>{t("instructions.steps")}</Heading>
+        <StepList editor={editor} page={page} />
+        {isSupport && (
+          <Button
+            label={t(survey ? "surveyBuilder.edit" : "surveyBuilder.add")}
+            icon="survey"
+            onPress={() =>
+              editor.save(() =>
+                navigation.navigate("SurveyBuilder", { id, ownerId })
+              )
+            }
+          />
+        )}
+      </Page>
+      {isBrowsing && (
+        <ReadyMadeSheet
+          onPick={takeReadyMade}
+          onClose={() => setBrowsing(false)}
+        />
+      )}
+    </EditorScreen>
+  );
+}
+
+export function InstructionEditorScreen(props: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EditorLoader
+      title={t("instructions.one")}
+      query={useEditorStart<"instruction", InstructionValues>(
+        "instruction",
+        props.route.params.id
+      )}
+    >
+      {(start) => <InstructionForm {...props} start={start} />}
+    </EditorLoader>
+  );
+}

@@ -1,0 +1,45 @@
+import { passwordResetSchema } from "@picture-steps/core/api/auth";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Submit } from "@/components/form/Submit";
+import { NewPasswordField, TextField } from "@/components/form/TextField";
+import { MailedCode } from "@/components/people/MailedCode";
+import { Screen } from "@/components/Screen";
+import { useSessionActions } from "@/context/session";
+import { useCheckedForm, useSubmit } from "@/hooks/forms";
+
+function ResetForm({ email }: { email: string }): ReactNode {
+  const { t } = useTranslation();
+  const { signIn } = useSessionActions();
+  const form = useCheckedForm(passwordResetSchema, {
+    email,
+    code: "",
+    password: "",
+  });
+  const submit = useSubmit(form, (body) =>
+    signIn({ way: "password-reset", body })
+  );
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="code"
+        kind="code"
+        label={t("signIn.code")}
+      />
+      <NewPasswordField control={form.control} name="password" />
+      <Submit action={submit} label={t("password.set")} icon="key" />
+    </>
+  );
+}
+
+export function ResetPasswordScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("password.new")}>
+      <MailedCode purpose="password-reset">
+        {(email) => <ResetForm email={email} />}
+      </MailedCode>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { signUpSchema } from "@picture-steps/core/api/auth";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Submit } from "@/components/form/Submit";
+import { NewPasswordField, TextField } from "@/components/form/TextField";
+import { MailedCode } from "@/components/people/MailedCode";
+import { RoleChoice } from "@/components/people/RoleChoice";
+import { Screen } from "@/components/Screen";
+import { useSessionActions } from "@/context/session";
+import { useCheckedForm, useSubmit } from "@/hooks/forms";
+
+function SignUpForm({ email }: { email: string }): ReactNode {
+  const { t } = useTranslation();
+  const { signIn } = useSessionActions();
+  const form = useCheckedForm(signUpSchema, {
+    email,
+    code: "",
+    displayName: "",
+    password: "",
+    role: "user",
+  });
+  const { control, setValue } = form;
+  const submit = useSubmit(form, (body) => signIn({ way: "sign-up", body }));
+  return (
+    <>
+      <TextField
+        control={control}
+        name="code"
+        kind="code"
+        label={t("signIn.code")}
+      />
+      <TextField
+        control={control}
+        name="displayName"
+        kind="name"
+        label={t("common.name")}
+      />
+      <NewPasswordField control={control} name="password" />
+      <RoleChoice
+        chosen={useWatch({ control, name: "role" })}
+        onPress={(role) => setValue("role", role)}
+      />
+      <Submit action={submit} label={t("signUp.submit")} />
+    </>
+  );
+}
+
+export function SignUpScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("signUp.title")}>
+      <MailedCode purpose="sign-up">
+        {(email) => <SignUpForm email={email} />}
+      </MailedCode>
+    </Screen>
+  );
+}
