@@ -68,10 +68,13 @@ export const passwordChangeSchema = z.object({
 });
 
 /** A fresh sign-in, which deleting an account needs. */
-export const proofSchema = z.union([
-  z.object({ password: field.password }),
-  z.object({ idToken: z.string().min(1) }),
-]);
+export const proofSchema = z.union(
+  [
+    z.object({ password: field.password }),
+    z.object({ idToken: z.string().min(1) }),
+  ],
+  "Send a password or an idToken"
+);
 
 export type Role = (typeof roles)[number];
 export type Account = z.infer<typeof accountSchema>;
