@@ -9,15 +9,15 @@ import { readCursor, writeCursor } from "./cursor";
 import { keepReport } from "./phone-report";
 import { pull } from "./pull";
 import { push, type Pushed } from "./push";
-import { readStanding } from "./standing";
+import type { Standing } from "./standing";
 
 /** Takes a phone's changes and answers with the ones that it lacks, as a `SyncReply` in JSON. */
 export async function exchange(
   db: Database,
   caller: Caller,
+  standing: Standing,
   { since, changes, tz, reminders }: z.infer<typeof syncRequestSchema>
 ): Promise<string> {
-  const standing = await readStanding(db, caller.phoneId);
   const acknowledged = since === null ? {} : readCursor(since, standing);
   const restored = acknowledged === null;
   const from = acknowledged ?? {};

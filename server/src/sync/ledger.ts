@@ -2,10 +2,17 @@
 import { limits } from "@picture-steps/core/limits";
 import type { RecordType } from "@picture-steps/core/records";
 import type { Transaction } from "../db/connection";
+import { copyInto, copyLine } from "../db/copy";
 import type { CheckedChange } from "./check-changes";
 import { conflictRef, isPlanned } from "./conflicts";
 import { recordSql } from "./record-sql";
-import { byType, type Locks, saveVersions, type Version } from "./store";
+import {
+  byType,
+  insertVersions,
+  type Locks,
+  removeVersions,
+  type Version,
+} from "./store";
 
 type RecordRef = {
   type: RecordType;
@@ -17,6 +24,8 @@ export type Verdict = { status: "applied" | "conflict"; sentBy: string | null };
 
 export type Ledger = {
   locks: Locks;
+  /** The versions that were current when the request began. */
+  loaded: Version[];
   /** By `recordKey`. */
   current: Map<string, Version>;
   /** The request's revs that have been judged, now or earlier, by `revKey`. */
@@ -106,11 +115,12 @@ export async function loadLedger(
   }
 
   const { refs, firstDeferred } = whatFits(changes, sizes);
-  const versions = await lookUp<Version>(tx, refs, wholeVersion);
+  const found = await lookUp<Version>(tx, refs, wholeVersion);
+  const loaded = found.map(([, version]) => version);
   const current = new Map(
-    versions.map(([ref, version]) => [recordKey(ref), version])
+    loaded.map((version) => [recordKey(version), version])
   );
-  return { locks, current, verdicts, past: [], firstDeferred };
+  return { locks, loaded, current, verdicts, past: [], firstDeferred };
 }
 
 /** Small changes can name large records, so the size of a request does not bound its memory. */
@@ -136,26 +146,24 @@ function whatFits(
 
 export async function saveLedger(
   tx: Transaction,
-  { locks, current, past }: Ledger
+  { locks, loaded, current, past }: Ledger
 ): Promise<void> {
-  await saveVersions(
+  // COPY takes half the time of an upsert, but only adds rows.
+  await removeVersions(
+    tx,
+    loaded.filter((version) => current.get(recordKey(version)) !== version)
+  );
+  await insertVersions(
     tx,
     locks,
     [...current.values()].filter(({ seq }) => seq === undefined)
   );
   if (past.length === 0) return;
-  const rows = past.map(
-    ({ version: { type, rev, sentBy, record }, status }) => ({
-      owner_id: record.ownerId,
-      rev,
-      record_id: record.id,
-      type,
-      status,
-      sent_by: sentBy,
-    })
-  );
-  await tx.$client.query(
-    "insert into past_revs select * from json_populate_recordset(null::past_revs, $1)",
-    [JSON.stringify(rows)]
+  await copyInto(
+    tx,
+    "past_revs (owner_id, rev, record_id, type, status, sent_by)",
+    past.map(({ version: { type, rev, sentBy, record }, status }) =>
+      copyLine([record.ownerId, rev, record.id, type, status, sentBy])
+    )
   );
 }

@@ -1,5 +1,4 @@
-// Set-based SQL for every record type, derived from its table. Rows cross as JSON, which is
-// several times as fast in bulk as a query builder.
+// The SQL for each record type, derived from its table.
 import {
   type RecordOf,
   type RecordType,
@@ -29,41 +28,32 @@ const tables: { [T in RecordType]: Table & Record<keyof RecordOf<T>, Column> } =
 
 type RecordSql = {
   table: string;
+  /** The record's fields, and their columns in the same order. */
+  fields: string[];
+  columns: string;
   /** The record, as JSON, of the row called `stored`. */
   record: string;
-  /** Inserts or replaces the rows in the JSON array `$1`. */
-  upsert: string;
 };
 
-function list(
-  columns: Record<string, Column>,
-  write: (column: { key: string; name: string; type: string }) => string
-): string {
-  return Object.entries(columns)
-    .map(([key, column]) =>
-      write({ key, name: toSnakeCase(key), type: column.getSQLType() })
-    )
-    .join(", ");
-}
-
-function sqlFor(source: Table): RecordSql {
-  const table = getTableName(source);
-  const columns = getTableColumns(source);
-  const fields = list(
-    omit(columns, ["seq", "rev", "sentBy", "bytes"]),
-    ({ key, name, type }) =>
-      type.startsWith("timestamp") ?
-        `to_char(stored.${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${key}"`
-      : `stored.${name} as "${key}"`
-  );
+function sqlFor(table: Table): RecordSql {
+  const columns = omit(getTableColumns(table), [
+    "seq",
+    "rev",
+    "sentBy",
+    "bytes",
+  ]);
+  const fields = Object.keys(columns);
+  const selected = fields.map((field) => {
+    const value = `stored.${toSnakeCase(field)}`;
+    return columns[field].getSQLType().startsWith("timestamp") ?
+        `to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${field}"`
+      : `${value} as "${field}"`;
+  });
   return {
-    table,
-    record: `(select row_to_json(fields) from (select ${fields}) fields)`,
-    upsert: `
-      insert into ${table} (${list(columns, ({ name }) => name)})
-      select * from json_to_recordset($1) as (${list(columns, ({ key, type }) => `"${key}" ${type}`)})
-      on conflict (id, owner_id)
-      do update set ${list(columns, ({ name }) => `${name} = excluded.${name}`)}`,
+    table: getTableName(table),
+    fields,
+    columns: fields.map(toSnakeCase).join(),
+    record: `(select row_to_json(fields) from (select ${selected.join()}) fields)`,
   };
 }
 

@@ -8,13 +8,16 @@ import { limits } from "@picture-steps/core/limits";
 import type { z } from "zod";
 import type { App, Context } from "../context";
 import { exchange } from "./exchange";
+import { createStandingReader } from "./standing";
 
 export async function syncRoutes(app: App, { db }: Context): Promise<void> {
   await app.register(fastifyCompress, {
     encodings: ["gzip"],
-    zlibOptions: { level: constants.Z_BEST_SPEED },
+    zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: 64 * 1024 },
     globalDecompression: false,
   });
+
+  const standingOf = createStandingReader(db);
 
   app.post(
     "/sync",
@@ -30,9 +33,14 @@ export async function syncRoutes(app: App, { db }: Context): Promise<void> {
         response: { 200: syncReplySchema as z.ZodType },
       },
     },
-    async (request, reply) =>
-      reply
-        .type("application/json")
-        .send(await exchange(db, request.caller, request.body))
+    async ({ caller, body }, reply) => {
+      const json = await exchange(
+        db,
+        caller,
+        await standingOf(caller.phoneId),
+        body
+      );
+      return reply.type("application/json").send(json);
+    }
   );
 }

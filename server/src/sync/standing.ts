@@ -1,3 +1,5 @@
+import DataLoader from "dataloader";
+import { keyBy } from "es-toolkit";
 import { assertSignedIn } from "../auth/authenticate";
 import type { Database, Transaction } from "../db/connection";
 import type { phones } from "../db/schema/accounts";
@@ -20,11 +22,17 @@ export type Standing = {
   owners: Owner[];
 } & Pick<
   typeof phones.$inferSelect,
-  "tz" | "lastSeenAt" | "remindersAllowed" | "remindersRunOutAt" | "pulledSeq"
+  | "id"
+  | "tz"
+  | "lastSeenAt"
+  | "remindersAllowed"
+  | "remindersRunOutAt"
+  | "pulledSeq"
 >;
 
 const standingQuery = `
   select
+    phones.id,
     phones.account_id as "accountId",
     accounts.disabled,
     accounts.updated_at as "accountUpdatedAt",
@@ -42,20 +50,48 @@ const standingQuery = `
     phones.reminders_allowed as "remindersAllowed",
     phones.reminders_run_out_at as "remindersRunOutAt",
     phones.pulled_seq::float8 as "pulledSeq"
-  from phones left join accounts on accounts.id = phones.account_id
-  where phones.id = $1`;
+  from json_array_elements_text($1) wanted,
+  -- The limit keeps the prepared plan on the key while the table grows.
+  lateral (select * from phones where id = wanted::uuid limit 1) phones
+  left join lateral (select * from accounts where id = phones.account_id limit 1) accounts on true`;
+
+async function selectStandings(
+  db: Database | Transaction,
+  phoneIds: readonly string[]
+): Promise<(Standing | undefined)[]> {
+  const { rows } = await db.$client.query<Standing>({
+    name: "sync-standings",
+    text: standingQuery,
+    values: [JSON.stringify(phoneIds)],
+  });
+  const byPhone = keyBy(rows, ({ id }) => id);
+  return phoneIds.map((id) => byPhone[id]);
+}
+
+function signedIn(standing: Standing | undefined): Standing {
+  assertSignedIn(standing);
+  return standing;
+}
 
 /** Checks the sign-in and reads its links and their counters, all in one snapshot. */
 export async function readStanding(
-  db: Database | Transaction,
+  tx: Transaction,
   phoneId: string
 ): Promise<Standing> {
-  const { rows } = await db.$client.query<Standing>({
-    name: "sync-standing",
-    text: standingQuery,
-    values: [phoneId],
-  });
-  const standing = rows.at(0);
-  assertSignedIn(standing);
-  return standing;
+  const [standing] = await selectStandings(tx, [phoneId]);
+  return signedIn(standing);
+}
+
+/** Does the same with one query for all requests that arrive together. Nothing is cached. */
+export function createStandingReader(
+  db: Database
+): (phoneId: string) => Promise<Standing> {
+  const loader = new DataLoader(
+    (ids: readonly string[]) => selectStandings(db, ids),
+    {
+      cache: false,
+      batchScheduleFn: setImmediate,
+    }
+  );
+  return (phoneId) => loader.load(phoneId).then(signedIn);
 }

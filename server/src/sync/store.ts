@@ -7,6 +7,7 @@ import {
   type TypedRecord,
 } from "@picture-steps/core/records";
 import type { Database, Transaction } from "../db/connection";
+import { copyInto, copyLine } from "../db/copy";
 import { fromEveryTable, recordSql } from "./record-sql";
 
 /** One version of a record. It has a `seq` once it is saved. */
@@ -47,20 +48,25 @@ export async function lockOwners(
   return new Map(rows.map((counter) => [counter.ownerId, counter]));
 }
 
-/** Gives each version its owner's next number and makes it its record's current one. */
-export async function saveVersions(
+/** Gives each version its owner's next number. Its record must be new, or removed first. */
+export async function insertVersions(
   tx: Transaction,
   locks: Locks,
   versions: Version[]
 ): Promise<void> {
   for (const [type, group] of byType(versions)) {
-    const rows = group.map((version) => {
-      const { record, rev, sentBy } = version;
-      const bytes = Buffer.byteLength(JSON.stringify(record));
-      version.seq = ++locks.get(record.ownerId)!.seq;
-      return { rev, sentBy, bytes, seq: version.seq, ...record };
+    const { table, fields, columns } = recordSql[type];
+    const lines = group.map((version) => {
+      version.seq = ++locks.get(version.record.ownerId)!.seq;
+      const record: Record<string, unknown> = version.record;
+      const content = copyLine(fields.map((field) => record[field]));
+      return `${copyLine([version.seq, version.rev, version.sentBy, Buffer.byteLength(content)])}\t${content}`;
     });
-    await tx.$client.query(recordSql[type].upsert, [JSON.stringify(rows)]);
+    await copyInto(
+      tx,
+      `${table} (seq, rev, sent_by, bytes, ${columns})`,
+      lines
+    );
   }
   for (const { ownerId, seq } of locks.values()) {
     await tx.$client.query("update counters set seq = $2 where owner_id = $1", [
@@ -70,7 +76,23 @@ export async function saveVersions(
   }
 }
 
-/** The picture's owner must be among the `locks`. */
+export async function removeVersions(
+  tx: Transaction,
+  versions: Version[]
+): Promise<void> {
+  for (const [type, group] of byType(versions)) {
+    await tx.$client.query(
+      `delete from ${recordSql[type].table}
+       where (id, owner_id) in (select * from unnest($1::uuid[], $2::uuid[]))`,
+      [
+        group.map(({ record }) => record.id),
+        group.map(({ record }) => record.ownerId),
+      ]
+    );
+  }
+}
+
+/** The picture must be new, and its owner among the `locks`. */
 export function savePicture(
   tx: Transaction,
   locks: Locks,
@@ -81,7 +103,7 @@ export function savePicture(
     updatedAt: new Date().toISOString(),
     deleted: false,
   };
-  return saveVersions(tx, locks, [
+  return insertVersions(tx, locks, [
     { type: "picture", rev: randomUUID(), sentBy: null, record },
   ]);
 }

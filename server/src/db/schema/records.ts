@@ -39,7 +39,7 @@ const common = {
   rev: uuid().notNull(),
   /** The account that sent this version; null if the server made it. */
   sentBy: uuid(),
-  /** The record's size as JSON, so that a read is bounded before it starts. */
+  /** The size of the record's values, so that a read is bounded before it starts. */
   bytes: integer().notNull(),
   deleted: boolean().notNull(),
 };
