@@ -12,11 +12,20 @@ const required = z
   .string("Not set. Set it in the environment or in .env")
   .trim();
 
+function address(protocol: RegExp, form: string): z.ZodType<string> {
+  return required.pipe(
+    z.url({
+      protocol,
+      error: `Must look like ${form}, with signs in the password percent-encoded`,
+    })
+  );
+}
+
 /** What the admin command needs. */
 export const storageSettings = z.object({
-  DATABASE_URL: required.regex(
-    /^postgres(ql)?:\/\//,
-    "Must start with postgres://"
+  DATABASE_URL: address(
+    /^postgres(ql)?$/,
+    "postgres://USER:PASSWORD@HOST:PORT/DATABASE"
   ),
   MEDIA_DIR: required.transform((path) => resolve(repositoryRoot, path)),
 });
@@ -36,9 +45,7 @@ export const serverSettings = storageSettings
       .toLowerCase()
       .pipe(z.enum(["open", "closed"]))
       .default("closed"),
-    SMTP_URL: required
-      .regex(/^smtps?:\/\//, "Must start with smtp:// or smtps://")
-      .optional(),
+    SMTP_URL: address(/^smtps?$/, "smtps://USER:PASSWORD@HOST").optional(),
     MAIL_FROM: required.optional(),
     GOOGLE_CLIENT_IDS: list.optional(),
     TRUST_PROXY: list.optional(),

@@ -1,3 +1,4 @@
+import { changeAccount } from "@picture-steps/server/accounts/changes";
 import { range } from "es-toolkit";
 import { afterAll, describe, expect, test } from "vitest";
 import { accountHelpers, outcome, password } from "./account-helpers";
@@ -137,5 +138,12 @@ describe("a client who has no sign-in", () => {
       "wrong_code",
       "wrong_code",
     ]);
+  });
+
+  test("cannot be reached with a disabled support person's code", async () => {
+    const { support, client } = await addManagedClient();
+    const code = await issueCode(support, client.id, "sign-in");
+    await changeAccount(server.db, support.id, { disabled: true });
+    expect(await signIn(code)).toBe("wrong_code");
   });
 });

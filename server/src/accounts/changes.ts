@@ -21,8 +21,11 @@ export function changeAccount(
       .update(accounts)
       .set({ ...change, updatedAt: nextUpdatedAt })
       .where(eq(accounts.id, id));
+    const linked = await linkedIds(tx, id);
     // Linked accounts show this one's name, number and settings.
-    await touchAccounts(tx, await linkedIds(tx, id));
+    await touchAccounts(tx, linked);
+    // A client's code must not be a way back in.
+    if (change.disabled) await voidCodes(tx, [id, ...linked]);
   });
 }
 

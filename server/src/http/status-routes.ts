@@ -1,4 +1,5 @@
 import { capabilitiesSchema } from "@picture-steps/core/api/auth";
+import { withTimeout } from "es-toolkit";
 import { z } from "zod";
 import type { App, Context } from "../context";
 import { ApiError } from "../errors";
@@ -18,7 +19,7 @@ export function statusRoutes(
       },
     },
     async () => {
-      await db.$client.query("select 1").catch(() => {
+      await withTimeout(() => db.$client.query("select 1"), 5000).catch(() => {
         throw new ApiError("unavailable", "The database does not answer");
       });
       return { status: "ok" as const };
