@@ -9,7 +9,8 @@ import { accounts } from "@picture-steps/server/db/schema/accounts";
 import { migrate } from "@picture-steps/server/migrate";
 import { range } from "es-toolkit";
 import { afterAll, expect, onTestFinished, test } from "vitest";
-import { createStorage, startServer } from "./harness";
+import { createTemporaryStorage } from "../../dev/server/storage";
+import { startServer } from "./harness";
 
 const server = await startServer();
 afterAll(server.close);
@@ -71,7 +72,7 @@ test("a database that does not answer is named without its password", async () =
 });
 
 test("servers that start together migrate an empty database safely", async () => {
-  const storage = await createStorage();
+  const storage = await createTemporaryStorage();
   onTestFinished(storage.remove);
   const pools = await Promise.all(
     range(3).map(() => openDatabase(storage.databaseUrl, 1))

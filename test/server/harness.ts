@@ -1,7 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import {
   createAccount,
   type NewAccount,
@@ -14,28 +11,13 @@ import type { Mail, ServerOptions } from "@picture-steps/server/context";
 import { openDatabase } from "@picture-steps/server/db/connection";
 import type { AccountRow } from "@picture-steps/server/db/schema/accounts";
 import { migrate } from "@picture-steps/server/migrate";
-import { createTemporaryDatabase } from "../../dev/server/databases";
-
-/** An empty database and media folder. */
-export async function createStorage() {
-  const database = await createTemporaryDatabase();
-  const mediaDir = await mkdtemp(join(tmpdir(), "picture-steps-"));
-  return {
-    databaseName: database.name,
-    databaseUrl: database.url,
-    mediaDir,
-    async remove() {
-      await database.drop();
-      await rm(mediaDir, { recursive: true, force: true });
-    },
-  };
-}
+import { createTemporaryStorage } from "../../dev/server/storage";
 
 type Method = "GET" | "POST" | "PATCH" | "DELETE";
 
 /** The real server on storage of its own. Call `close` afterwards. */
 export async function startServer(overrides: Partial<ServerOptions> = {}) {
-  const { remove, ...storage } = await createStorage();
+  const { remove, ...storage } = await createTemporaryStorage();
   const db = await openDatabase(storage.databaseUrl, 5);
   await migrate(db);
   const mails: Mail[] = [];

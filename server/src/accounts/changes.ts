@@ -3,10 +3,9 @@ import { eq } from "drizzle-orm";
 import { compact } from "es-toolkit";
 import { voidCodes } from "../auth/codes";
 import { signOutRemotely } from "../auth/sign-ins";
-import type { Context } from "../context";
 import type { Database } from "../db/connection";
 import { accounts } from "../db/schema/accounts";
-import { removeOwnerFiles } from "../pictures/media-files";
+import { removeOwnerFiles, type Storage } from "../pictures/media-files";
 import { getAccount } from "./accounts";
 import { afterLinksEnded, linkedIds, withLinksLocked } from "./links";
 import { nextUpdatedAt, touchAccounts } from "./touch";
@@ -31,7 +30,7 @@ export function changeAccount(
 
 /** Removes what the account owns. What it made for its clients is theirs, and stays. */
 export async function deleteAccount(
-  { db, mediaDir }: Pick<Context, "db" | "mediaDir">,
+  { db, mediaDir }: Storage,
   id: string
 ): Promise<void> {
   await withLinksLocked(db, async (tx) => {

@@ -1,11 +1,11 @@
 import { readSettings, storageSettings } from "../config";
-import type { Context } from "../context";
 import { openDatabase } from "../db/connection";
 import { migrate } from "../migrate";
+import type { Storage } from "../pictures/media-files";
 
 /** Runs one command on the migrated database and the media folder. */
 export async function withStorage(
-  work: (storage: Pick<Context, "db" | "mediaDir">) => Promise<void>
+  work: (storage: Storage) => Promise<void>
 ): Promise<void> {
   const settings = readSettings(storageSettings);
   const db = await openDatabase(settings.DATABASE_URL);

@@ -10,7 +10,7 @@ import { z } from "zod";
 import type { GoogleOptions } from "../context";
 import { ApiError } from "../errors";
 
-export type GooglePerson = {
+type GooglePerson = {
   sub: string;
   /** Null unless Google runs the mailbox: any other address may have changed hands since it checked. */
   vouched: { email: string; displayName: string } | null;
