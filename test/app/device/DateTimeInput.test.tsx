@@ -2,7 +2,9 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { I18nextProvider } from "react-i18next";
 import { Platform } from "react-native";
+import { i18n } from "@/i18n/i18n";
 import { DateTimeInput } from "@/services/device/DateTimeInput";
 import { system } from "@/services/device/system";
 
@@ -20,13 +22,15 @@ const onChange = jest.fn();
 async function open(mode, value, tz) {
   jest.spyOn(system, "region").mockReturnValue({ tz });
   render(
-    <DateTimeInput
-      mode={mode}
-      label="Start"
-      value={value}
-      display="As shown"
-      onChange={onChange}
-    />
+    <I18nextProvider i18n={i18n}>
+      <DateTimeInput
+        mode={mode}
+        label="Start"
+        value={value}
+        display="As shown"
+        onChange={onChange}
+      />
+    </I18nextProvider>
   );
   const field = await screen.findByRole("button", {
     name: "Start",
@@ -61,3 +65,11 @@ describe.each(["Pacific/Kiritimati", "Europe/Stockholm", "Pacific/Pago_Pago"])(
     });
   }
 );
+
+if (Platform.OS === "ios") {
+  test("Done closes the picker", async () => {
+    await open("time", "08:00", "UTC");
+    fireEvent.press(screen.getByRole("button", { name: "Done" }));
+    expect(screen.queryByRole("button", { name: "Done" })).toBeNull();
+  });
+}
