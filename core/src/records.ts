@@ -69,6 +69,8 @@ export const stepSchema = z.object({
 
 export const instructionSchema = base.extend({
   title: field.requiredText(limits.title),
+  /** Stands for the whole routine. Without one, the first picture among the steps does. */
+  pictureId: optionalId,
   steps: z.array(stepSchema).max(limits.steps),
 });
 

@@ -130,6 +130,7 @@ CREATE TABLE "instructions" (
 	"bytes" integer NOT NULL,
 	"deleted" boolean NOT NULL,
 	"title" text NOT NULL,
+	"picture_id" uuid,
 	"steps" json NOT NULL,
 	CONSTRAINT "instructions_id_owner_id_pk" PRIMARY KEY("id","owner_id")
 );

@@ -26,6 +26,8 @@ type Props = TouchableProps & {
   icon?: IconName;
   tone?: Tone;
   large?: boolean;
+  /** For lesser actions that share a line. */
+  small?: boolean;
   isBusy?: boolean;
 };
 
@@ -34,6 +36,7 @@ export function Button({
   icon,
   tone = "plain",
   large,
+  small,
   isBusy,
   disabled,
   style,
@@ -51,6 +54,7 @@ export function Button({
         { backgroundColor: fill && palette[fill], borderColor: palette[edge] },
         icon === "next" && styles.iconLast,
         large && styles.large,
+        small && styles.small,
         disabled && styles.disabled,
         style,
       ]}
@@ -58,8 +62,25 @@ export function Button({
     >
       {isBusy ?
         <ActivityIndicator aria-hidden color={palette[ink]} />
-      : icon && <Icon name={icon} color={ink} size={large ? 24 : 20} />}
-      <Text variant="action" color={ink} centered style={styles.label}>
+      : icon && (
+          <Icon
+            name={icon}
+            color={ink}
+            size={
+              large ? 24
+              : small ?
+                16
+              : 20
+            }
+          />
+        )
+      }
+      <Text
+        variant={small ? "label" : "action"}
+        color={ink}
+        centered
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -106,6 +127,13 @@ const styles = StyleSheet.create({
   },
   iconLast: { flexDirection: "row-reverse" },
   large: { minHeight: size.runnerButton },
+  small: {
+    flexGrow: 1,
+    maxWidth: "100%",
+    minHeight: size.target,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+  },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.35 },
   iconButton: {

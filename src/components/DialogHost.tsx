@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet } from "react-native";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { size, space } from "@/constants/theme";
+import { radius, size, space } from "@/constants/theme";
 import { useDialog, type Confirmation } from "@/context/overlays";
 import { useIsLandscape } from "@/hooks/layout";
 import { useSpokenText } from "@/hooks/speech";
@@ -11,7 +11,6 @@ import { asSentences } from "@/utils/words";
 import { usePalette } from "@/utils/use-palette";
 import { Emblem } from "./Badge";
 import { Button } from "./Button";
-import { Card } from "./Card";
 import { Heading, Text } from "./Text";
 
 type Props = Confirmation & { answer: (accepted: boolean) => void };
@@ -26,6 +25,7 @@ function Dialog({
   answer,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const palette = usePalette();
   const { shield } = useSteadyPress();
   useSpokenText(asSentences(title, message));
   return (
@@ -37,9 +37,15 @@ function Dialog({
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={() => answer(false)}
     >
-      <SafeAreaView style={{ flex: 1, backgroundColor: usePalette().backdrop }}>
+      <SafeAreaView style={{ flex: 1, backgroundColor: palette.backdrop }}>
         <ScrollView contentContainerStyle={styles.middle}>
-          <Card style={[styles.card, shield]}>
+          <View
+            style={[
+              styles.card,
+              { backgroundColor: palette.card, borderColor: palette.edge },
+              shield,
+            ]}
+          >
             <Emblem icon={icon} tone={tone} size={useIsLandscape() ? 48 : 72} />
             <Heading centered>{title}</Heading>
             {message && (
@@ -59,7 +65,7 @@ function Dialog({
               icon={accept && "close"}
               onPress={() => answer(false)}
             />
-          </Card>
+          </View>
         </ScrollView>
       </SafeAreaView>
     </Modal>
@@ -78,5 +84,12 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     padding: space.lg,
   },
-  card: { width: "100%", maxWidth: size.dialog },
+  card: {
+    width: "100%",
+    maxWidth: size.dialog,
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
 });

@@ -1,6 +1,6 @@
 import type { CommunityPhoto } from "@picture-steps/core/api/pictures";
 import { and, eq, getTableColumns, isNotNull } from "drizzle-orm";
-import { upsertRows } from "./bulk";
+import { isAmong, upsertRows } from "./bulk";
 import type { Db } from "./database";
 import { writeMeta } from "./meta";
 import type { Picture } from "./pictures";
@@ -30,11 +30,11 @@ export function photosForAlbum(db: Db): Promise<Picture[]> {
     .where(and(isOffered, eq(communityPhotos.inAlbum, false)));
 }
 
-export async function markInAlbum(db: Db, id: string): Promise<void> {
+export async function markInAlbum(db: Db, ids: string[]): Promise<void> {
   await db
     .update(communityPhotos)
     .set({ inAlbum: true })
-    .where(eq(communityPhotos.id, id));
+    .where(isAmong(communityPhotos.id, ids));
 }
 
 export type LabelledPhoto = { id: string; label: string };

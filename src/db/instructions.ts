@@ -11,7 +11,7 @@ export type InstructionSummary = {
   title: string;
   deleted: boolean;
   stepCount: number;
-  /** The first picture among its steps. */
+  /** Its own picture, or the first among its steps. */
   pictureId: string | null;
   hasSurvey: boolean;
 };
@@ -28,9 +28,9 @@ export function summariseInstructions(
       title: instructions.title,
       deleted: instructions.deleted,
       stepCount: sql<number>`json_array_length(steps)`,
-      pictureId: sql<string | null>`(
+      pictureId: sql<string | null>`coalesce(picture_id, (
         select value ->> 'pictureId' from json_each(steps)
-        where value ->> 'pictureId' is not null limit 1)`,
+        where value ->> 'pictureId' is not null limit 1))`,
       hasSurvey: sql`exists (
         select 1 from surveys where surveys.id = instructions.id
         and surveys.owner_id = instructions.owner_id and not surveys.deleted)`.mapWith(

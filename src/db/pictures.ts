@@ -9,6 +9,7 @@ export type Picture = typeof pictures.$inferSelect;
 const usedIds = sql`select id from (
   select picture_id as id from events where not deleted
   union select value ->> 'pictureId' from events, json_each(earlier) where not deleted
+  union select picture_id from instructions
   union select value ->> 'pictureId' from instructions, json_each(steps)
   union select option.value from surveys, json_each(questions) as question,
     json_each(question.value, '$.optionPictureIds') as option where not deleted
@@ -58,6 +59,7 @@ export function picturesToUpload(db: Db): Promise<Picture[]> {
     .orderBy(eq(pictures.uploadState, "failed"));
 }
 
+/** The calendar's own pictures come first, since they are seen first. */
 export function picturesToDownload(db: Db): Promise<Picture[]> {
   return db
     .select()
@@ -68,6 +70,9 @@ export function picturesToDownload(db: Db): Promise<Picture[]> {
         eq(pictures.uploadState, "uploaded"),
         isUsed
       )
+    )
+    .orderBy(
+      sql`${pictures.id} not in (select picture_id from events where picture_id is not null)`
     );
 }
 
@@ -76,6 +81,16 @@ export async function usesUnknownPicture(db: Db): Promise<boolean> {
     sql`${usedIds} and id not in (select id from pictures) limit 1`
   );
   return rows.length > 0;
+}
+
+/** Takes file names by picture id. */
+export async function setLocalPaths(
+  db: Db,
+  paths: Record<string, string>
+): Promise<void> {
+  await db.run(sql`
+    update ${pictures} set local_path = paths.value
+    from json_each(${JSON.stringify(paths)}) as paths where ${pictures.id} = paths.key`);
 }
 
 export async function listLocalPaths(db: Db): Promise<string[]> {

@@ -62,6 +62,7 @@ export const instructions = sqliteTable(
   {
     ...recordColumns,
     title: text("title").notNull(),
+    pictureId: text("picture_id"),
     steps: text("steps", json).$type<Step[]>().notNull(),
   },
   (table) => [index("instructions_by_owner").on(table.ownerId)]

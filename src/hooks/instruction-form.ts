@@ -7,7 +7,7 @@ import { putRecord } from "@/db/records";
 import { t } from "@/i18n/i18n";
 import { useRecordEditor, type EditorStart, type RecordEditor } from "./editor";
 
-const schema = instructionSchema.pick({ title: true }).extend({
+const schema = instructionSchema.pick({ title: true, pictureId: true }).extend({
   steps: instructionSchema.shape.steps.min(1, {
     error: () => t("instructionEditor.noSteps"),
   }),
@@ -15,7 +15,8 @@ const schema = instructionSchema.pick({ title: true }).extend({
 
 export type InstructionValues = z.infer<typeof schema>;
 
-/** The picture target under which each picture becomes a step of its own. Other targets are step ids. */
+// A picture is for a step, named by its id, or for one of these.
+export const COVER = "cover";
 export const NEW_STEPS = "new steps";
 
 export function blankStep(id: string): Step {
@@ -34,6 +35,7 @@ export function useInstructionEditor(
   const { id, record } = start;
   const [stored] = useState(() => ({
     title: record?.title ?? "",
+    pictureId: record?.pictureId ?? null,
     steps: record?.steps ?? [blankStep(newId())],
   }));
   return useRecordEditor(start, {
@@ -47,6 +49,7 @@ export function useInstructionEditor(
         openedRev
       ),
     placePicture({ getValues, setValue }, target, pictureId) {
+      if (target === COVER) return setValue("pictureId", pictureId);
       const steps = getValues("steps");
       const index = steps.findIndex((step) => step.id === target);
       if (index >= 0) return setValue(`steps.${index}.pictureId`, pictureId);

@@ -36,7 +36,7 @@ export async function fetchCommunityList({
   if (photos.length > 0) changed(["community"]);
 }
 
-/** Saves the photos that the gallery album lacks, recording each at once so that it can resume. */
+/** Saves the photos that the gallery album lacks, a few at a time so that it can resume. */
 export async function fillAlbum(workspace: Workspace): Promise<void> {
   const { database, folder, services, state, closing } = workspace;
   const isWanted = (): boolean =>
@@ -46,21 +46,19 @@ export async function fillAlbum(workspace: Workspace): Promise<void> {
   const missing =
     galleryAllowed && isWanted() ? await database.read(photosForAlbum) : [];
   if (missing.length === 0) return;
-  // The album outlives a sign-out or a reinstall.
+  // The album outlives a sign-out, a reinstall or an interruption.
   const present = new Set(await services.gallery.fileNames());
   const show = throttle(() => workspace.changed(["community"]), 1000);
   try {
     for (const group of chunk(missing, DOWNLOADS_AT_ONCE)) {
       if (!isWanted()) return;
-      for (const [index, name] of (
-        await downloadGroup(workspace, group)
-      ).entries()) {
-        if (!name) continue;
+      const names = await downloadGroup(workspace, group);
+      for (const name of Object.values(names)) {
         if (!present.has(name))
           await services.gallery.add(name, await folder.uri(name));
-        await database.write((db) => markInAlbum(db, group[index].id));
-        show();
       }
+      await database.write((db) => markInAlbum(db, Object.keys(names)));
+      show();
     }
   } finally {
     show.flush();

@@ -12,6 +12,7 @@ export async function ownPhotosOf(
   { instruction, survey }: Routine
 ): Promise<Picture[]> {
   const ids = compact([
+    instruction.pictureId,
     ...instruction.steps.map(({ pictureId }) => pictureId),
     ...(survey?.questions.flatMap(
       ({ optionPictureIds = [] }) => optionPictureIds
@@ -53,6 +54,7 @@ export async function copyRoutine(
     ...instruction,
     id,
     ownerId,
+    pictureId: copyOf(instruction.pictureId),
     steps,
   });
   if (survey) {

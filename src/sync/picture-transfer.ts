@@ -6,11 +6,12 @@ import {
   listLocalPaths,
   picturesToDownload,
   picturesToUpload,
+  setLocalPaths,
   updatePicture,
   type Picture,
 } from "@/db/pictures";
 import { calls } from "@/services/api/calls";
-import { ApiError, hasCode } from "@/services/api/http";
+import { hasCode } from "@/services/api/http";
 import type { Workspace } from "./workspace";
 
 export const DOWNLOADS_AT_ONCE = 6;
@@ -57,33 +58,36 @@ export async function uploadPictures({
   return isComplete;
 }
 
-/** Answers with the file's name, or null where the server cannot give this one picture. */
-export async function downloadPicture(
-  { database, folder, call }: Workspace,
-  { id, remoteKey, localPath }: Picture
-): Promise<string | null> {
-  if (localPath || !remoteKey) return localPath;
+async function download(
+  { folder, call }: Workspace,
+  remoteKey: string
+): Promise<string> {
   const name = remoteKey.replaceAll("/", "-");
-  try {
-    await folder.write(name, await call(calls.download(remoteKey)));
-  } catch (error) {
-    if (error instanceof ApiError && !hasCode(error, "unreachable"))
-      return null;
-    throw error;
-  }
-  await database.write((db) => updatePicture(db, id, { localPath: name }));
+  await folder.write(name, await call(calls.download(remoteKey)));
   return name;
 }
 
-/** Waits for the whole group even when one fails, so that none writes after the job has ended. */
+/** Answers with file names by picture id, leaving out any that the server cannot give. */
 export async function downloadGroup(
   workspace: Workspace,
   group: Picture[]
-): Promise<(string | null)[]> {
-  const downloads = group.map((picture) => downloadPicture(workspace, picture));
+): Promise<Record<string, string>> {
+  const names: Record<string, string> = {};
+  const downloads = group.map(async ({ id, remoteKey, localPath }) => {
+    try {
+      if (remoteKey)
+        names[id] = localPath ?? (await download(workspace, remoteKey));
+    } catch (error) {
+      if (!hasCode(error, "not_found", "forbidden", "server_fault"))
+        throw error;
+    }
+  });
+  // What did arrive is kept even when the connection broke.
   await Promise.allSettled(downloads);
+  await workspace.database.write((db) => setLocalPaths(db, names));
   workspace.changed(["picture"]);
-  return Promise.all(downloads);
+  await Promise.all(downloads);
+  return names;
 }
 
 /** Fetches every picture in use ahead of need, and answers whether all came. */
@@ -91,8 +95,8 @@ export async function downloadPictures(workspace: Workspace): Promise<boolean> {
   let isComplete = true;
   const wanted = await workspace.database.read(picturesToDownload);
   for (const group of chunk(wanted, DOWNLOADS_AT_ONCE)) {
-    if ((await downloadGroup(workspace, group)).includes(null))
-      isComplete = false;
+    const names = await downloadGroup(workspace, group);
+    if (Object.keys(names).length < group.length) isComplete = false;
   }
   return isComplete;
 }

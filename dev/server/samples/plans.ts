@@ -66,7 +66,8 @@ export function planActivity(
         routineNamed(title).steps.map(({ picture, ...step }) => ({
           ...step,
           pictureId: starterPhotoId(picture),
-        }))
+        })),
+        starterPhotoId(routineNamed(title).picture)
       )
     );
   const survey =

@@ -55,13 +55,15 @@ export function event(
 export function instruction(
   owner: Owner,
   title: string,
-  steps: Needing<Step, "text">[]
+  steps: Needing<Step, "text">[],
+  pictureId: string | null = null
 ): TypedRecord<"instruction"> {
   return {
     type: "instruction",
     record: {
       ...base(owner),
       title,
+      pictureId,
       steps: steps.map((step) => ({
         id: randomUUID(),
         pictureId: null,

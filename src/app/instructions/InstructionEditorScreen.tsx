@@ -8,12 +8,14 @@ import { EditorLoader, EditorScreen } from "@/components/form/EditorScreen";
 import { TextField } from "@/components/form/TextField";
 import { ReadyMadeSheet } from "@/components/instructions/ReadyMadeSheet";
 import { StepList } from "@/components/instructions/StepList";
+import { Column, Inline } from "@/components/Layout";
 import { Page, type PageRef } from "@/components/Page";
 import { Heading } from "@/components/Text";
 import { useOwner } from "@/context/owner";
 import { useAccount } from "@/context/planner";
 import { useEditorStart, type EditorStart } from "@/hooks/editor";
 import {
+  COVER,
   isBlankStep,
   useInstructionEditor,
   type InstructionValues,
@@ -38,6 +40,7 @@ function InstructionForm({
   const { control, getValues, reset } = editor.form;
   const { id, isForEvent } = route.params;
   const survey = useRoutine(id).data?.survey;
+  const pictureId = useWatch({ control, name: "pictureId" });
   const isBlank = useWatch({
     control,
     name: "steps",
@@ -57,8 +60,8 @@ function InstructionForm({
     else navigation.goBack();
   }
 
-  function takeReadyMade({ title, steps }: InstructionValues): void {
-    reset({ title: getValues("title") || title, steps });
+  function takeReadyMade(routine: InstructionValues): void {
+    reset({ ...routine, title: getValues("title") || routine.title });
     setBrowsing(false);
   }
 
@@ -78,7 +81,21 @@ function InstructionForm({
             onPress={() => setBrowsing(true)}
           />
         )}
-        <TextField control={control} name="title" label={t("common.title")} />
+        <Inline gap="md">
+          <PictureButton
+            id={pictureId}
+            side={86}
+            name={t("instructions.one")}
+            onPress={() => editor.setPictureTarget(COVER)}
+          />
+          <Column fill>
+            <TextField
+              control={control}
+              name="title"
+              label={t("common.title")}
+            />
+          </Column>
+        </Inline>
         <Heading>{t("instructions.steps")}</Heading>
         <StepList editor={editor} page={page} />
         {isSupport && (

@@ -8,6 +8,7 @@ import type { FoundItem } from "@/db/agenda";
 import { useAction } from "@/hooks/actions";
 import { useOccurrenceActions } from "@/hooks/occurrence-actions";
 import { Button } from "../Button";
+import { Inline } from "../Layout";
 import { MoveDaySheet } from "./MoveDaySheet";
 
 /** What can be changed about one day of an event, and the way to delete the event. */
@@ -24,9 +25,10 @@ export function EventChanges({ item, event }: FoundItem): ReactNode {
   const { done, cancelled } = item;
   const isOpenDay = item.day >= today && !done;
   return (
-    <>
+    <Inline wrap>
       {item.instruction && item.day <= today && (done || !cancelled) && (
         <Button
+          small
           label={t(done ? "event.notDone" : "event.markDone")}
           icon={done ? "undo" : "done"}
           onPress={() => actions.setDone(item, !done)}
@@ -34,6 +36,7 @@ export function EventChanges({ item, event }: FoundItem): ReactNode {
       )}
       {isOpenDay && cancelled && (
         <Button
+          small
           label={t("event.restoreDay")}
           icon="undo"
           onPress={() => actions.setCancelled(item, false)}
@@ -42,11 +45,13 @@ export function EventChanges({ item, event }: FoundItem): ReactNode {
       {isOpenDay && !cancelled && (repeats(item.details) || item.moved) && (
         <>
           <Button
+            small
             label={t("event.moveDay")}
             icon="move"
             onPress={() => setMoving(true)}
           />
           <Button
+            small
             label={t("event.cancelDay")}
             icon="cancelled"
             onPress={() => actions.setCancelled(item, true)}
@@ -55,6 +60,7 @@ export function EventChanges({ item, event }: FoundItem): ReactNode {
       )}
       {!isOver && (
         <Button
+          small
           label={t("common.delete")}
           icon="remove"
           tone="danger"
@@ -64,6 +70,6 @@ export function EventChanges({ item, event }: FoundItem): ReactNode {
       {isMoving && (
         <MoveDaySheet item={item} onClose={() => setMoving(false)} />
       )}
-    </>
+    </Inline>
   );
 }

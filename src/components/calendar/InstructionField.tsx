@@ -10,6 +10,7 @@ import { Button, IconButton } from "../Button";
 import { Field } from "../form/Field";
 import { InstructionRow } from "../instructions/InstructionRow";
 import { List } from "../List";
+import { Waiting } from "../Loaded";
 import { Sheet } from "../Sheet";
 
 type Props = {
@@ -23,7 +24,7 @@ export function InstructionField({ form, createdId }: Props): ReactNode {
   const navigation = useNavigation();
   const { system } = useServices();
   const { control, getValues, setValue } = form;
-  const instructions = useInstructions().data ?? [];
+  const { data: instructions = [], isPending } = useInstructions();
   const [isChoosing, setChoosing] = useState(false);
   const id = useWatch({ control, name: "instructionId" });
   const linked = instructions.find((instruction) => instruction.id === id);
@@ -43,7 +44,9 @@ export function InstructionField({ form, createdId }: Props): ReactNode {
 
   return (
     <Field label={t("eventEditor.instruction")}>
-      {linked ?
+      {isPending ?
+        <Waiting />
+      : linked ?
         <InstructionRow
           instruction={linked}
           accessory={

@@ -43,6 +43,7 @@ export function ReadyMadeSheet({ onPick, onClose }: Props): ReactNode {
                       onPress={() =>
                         onPick({
                           title,
+                          pictureId: ids[picture] ?? null,
                           steps: steps.map(({ picture, ...step }) => ({
                             ...step,
                             id: newId(),

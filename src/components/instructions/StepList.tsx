@@ -10,6 +10,7 @@ import { confirmRemoval } from "@/hooks/confirmations";
 import { type RecordEditor } from "@/hooks/editor";
 import {
   blankStep,
+  COVER,
   isBlankStep,
   NEW_STEPS,
   type InstructionValues,
@@ -114,7 +115,10 @@ export function StepList({ editor, page }: Props): ReactNode {
       }
       {pictureTarget && pictureTarget !== NEW_STEPS && (
         <PicturePicker
-          hasPicture={getValues("steps").some(
+          hasPicture={[
+            { id: COVER, pictureId: getValues("pictureId") },
+            ...getValues("steps"),
+          ].some(
             ({ id, pictureId }) => id === pictureTarget && pictureId !== null
           )}
           onPick={editor.pickPicture}

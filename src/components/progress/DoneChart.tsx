@@ -28,27 +28,17 @@ export function DoneChart({ period, bars }: Props): ReactNode {
     year: formats.monthInitial,
   }[period];
   const nameOf = period === "year" ? formats.month : formats.shortDay;
-  const data = bars.map(({ planned, done }) => ({
-    value: planned,
-    barInnerComponent: () =>
-      planned > 0 && (
-        <View
-          style={[
-            styles.bar,
-            {
-              backgroundColor: palette.well,
-              borderColor: done === planned ? palette.green : palette.edge,
-            },
-          ]}
-        >
-          <View
-            style={{
-              height: `${(100 * done) / planned}%`,
-              backgroundColor: palette.green,
-            }}
-          />
-        </View>
-      ),
+  const stacks = bars.map(({ planned, done }) => ({
+    stacks: [
+      { value: done, color: palette.green },
+      {
+        value: planned - done,
+        color: palette.well,
+        innerBarComponent: () => (
+          <View style={[styles.outline, { borderColor: palette.edge }]} />
+        ),
+      },
+    ].filter(({ value }, index) => index === 0 || value > 0),
   }));
   return (
     <View
@@ -65,7 +55,9 @@ export function DoneChart({ period, bars }: Props): ReactNode {
       <View style={[styles.plot, { borderColor: palette.divider }]}>
         {width > 0 && (
           <BarChart
-            data={data}
+            stackData={stacks}
+            stackBorderTopLeftRadius={radius.cell}
+            stackBorderTopRightRadius={radius.cell}
             height={HEIGHT}
             width={width}
             maxValue={Math.max(1, ...bars.map(({ planned }) => planned))}
@@ -73,7 +65,7 @@ export function DoneChart({ period, bars }: Props): ReactNode {
             spacing={slot - barWidth}
             initialSpacing={(slot - barWidth) / 2}
             endSpacing={0}
-            frontColor="transparent"
+
             yAxisLabelWidth={0}
             yAxisThickness={0}
             xAxisThickness={0}
@@ -104,13 +96,13 @@ export function DoneChart({ period, bars }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   still: { pointerEvents: "none" },
-  plot: { height: HEIGHT + space.sm, overflow: "hidden", borderBottomWidth: 1 },
-  bar: {
+  plot: { height: HEIGHT + 1, overflow: "hidden", borderBottomWidth: 1 },
+  outline: {
     flex: 1,
-    justifyContent: "flex-end",
-    overflow: "hidden",
-    borderRadius: radius.cell,
+    borderTopLeftRadius: radius.cell,
+    borderTopRightRadius: radius.cell,
     borderWidth: 1,
+    borderBottomWidth: 0,
   },
   axis: { flexDirection: "row", paddingTop: space.xs },
   label: { flex: 1 },

@@ -4,8 +4,6 @@ export type ReadyMadeRoutine = {
   title: string;
   group: "living" | "exercise";
   picture: StarterName;
-  /** The time of day to suggest, such as "08:00". */
-  time: string;
   steps: { text: string; picture: StarterName; durationSec?: number }[];
 };
 
@@ -16,7 +14,6 @@ export const readyMadeRoutines: ReadyMadeRoutine[] = [
     title: "Brush teeth",
     group: "living",
     picture: "toothbrush",
-    time: "08:00",
     steps: [
       { text: "Wet your toothbrush.", picture: "water" },
       { text: "Put a little toothpaste on the brush.", picture: "toothbrush" },
@@ -31,7 +28,6 @@ export const readyMadeRoutines: ReadyMadeRoutine[] = [
     title: "Take a shower",
     group: "living",
     picture: "shower",
-    time: "07:15",
     steps: [
       { text: "Take off your clothes.", picture: "t-shirt" },
       { text: "Turn on the shower.", picture: "shower" },
@@ -58,7 +54,6 @@ export const readyMadeRoutines: ReadyMadeRoutine[] = [
     title: "Get dressed",
     group: "living",
     picture: "t-shirt",
-    time: "07:30",
     steps: [
       { text: "Put on clean underwear.", picture: "underwear" },
       { text: "Put on clean socks.", picture: "socks" },
@@ -72,7 +67,6 @@ export const readyMadeRoutines: ReadyMadeRoutine[] = [
     title: "Take tablets",
     group: "living",
     picture: "tablets",
-    time: "08:30",
     steps: [
       { text: "Fill a glass with water.", picture: "tap" },
       { text: "Check what day it is.", picture: "calendar" },
@@ -89,7 +83,6 @@ export const readyMadeRoutines: ReadyMadeRoutine[] = [
     title: "Make tea",
     group: "living",
     picture: "hot-drink",
-    time: "15:00",
     steps: [
       { text: "Fill the kettle halfway with cold water.", picture: "tap" },
       { text: "Switch on the kettle.", picture: "press-button" },
@@ -113,7 +106,6 @@ export const readyMadeRoutines: ReadyMadeRoutine[] = [
     title: "Make a sandwich",
     group: "living",
     picture: "sandwich",
-    time: "12:00",
     steps: [
       {
         text: "Wash your hands with soap.",
@@ -132,7 +124,6 @@ export const readyMadeRoutines: ReadyMadeRoutine[] = [
     title: "Wash clothes",
     group: "living",
     picture: "washing-machine",
-    time: "10:00",
     steps: [
       { text: "Carry the basket to the washing machine.", picture: "laundry" },
       { text: "Empty all the pockets.", picture: "trousers" },
@@ -150,7 +141,6 @@ export const readyMadeRoutines: ReadyMadeRoutine[] = [
     title: "Take the bus",
     group: "living",
     picture: "bus",
-    time: "09:00",
     steps: [
       { text: "Put your ticket in your bag.", picture: "bag" },
       {
@@ -178,7 +168,6 @@ export const readyMadeRoutines: ReadyMadeRoutine[] = [
     title: "Go to bed",
     group: "living",
     picture: "bed",
-    time: "22:00",
     steps: [
       { text: "Lock the front door.", picture: "key" },
       { text: "Go to the toilet.", picture: "toilet" },
@@ -194,7 +183,6 @@ export const readyMadeRoutines: ReadyMadeRoutine[] = [
     title: "Go for a walk",
     group: "exercise",
     picture: "walk",
-    time: "14:00",
     steps: [
       { text: "Put on your shoes.", picture: "shoes" },
       { text: "Put on your coat.", picture: "coat" },
@@ -213,7 +201,6 @@ export const readyMadeRoutines: ReadyMadeRoutine[] = [
     title: "Stretch",
     group: "exercise",
     picture: "arms-up",
-    time: "07:00",
     steps: [
       {
         text: "Stand with your feet apart. Stop if anything hurts.",
@@ -243,7 +230,6 @@ export const readyMadeRoutines: ReadyMadeRoutine[] = [
     title: "Chair exercises",
     group: "exercise",
     picture: "chair",
-    time: "11:00",
     steps: [
       {
         text: "Sit on a steady chair. Stop if anything hurts.",

@@ -80,6 +80,7 @@ export const instructions = pgTable(
   {
     ...common,
     title: text().notNull(),
+    pictureId: uuid(),
     steps: json().$type<Step[]>().notNull(),
   },
   keys

@@ -80,6 +80,7 @@ CREATE TABLE `instructions` (
 	`deleted` integer NOT NULL,
 	`rev` text NOT NULL,
 	`title` text NOT NULL,
+	`picture_id` text,
 	`steps` text NOT NULL
 );
 --> statement-breakpoint
