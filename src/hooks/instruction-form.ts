@@ -7,7 +7,8 @@ import { putRecord } from "@/db/records";
 import { t } from "@/i18n/i18n";
 import { useRecordEditor, type EditorStart, type RecordEditor } from "./editor";
 
-const schema = instructionSchema.pick({ title: true, pictureId: true }).extend({
+const schema = instructionSchema.pick({ title: true }).extend({
+  pictureId: instructionSchema.shape.pictureId.unwrap(),
   steps: instructionSchema.shape.steps.min(1, {
     error: () => t("instructionEditor.noSteps"),
   }),

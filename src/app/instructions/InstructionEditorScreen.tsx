@@ -10,6 +10,7 @@ import { ReadyMadeSheet } from "@/components/instructions/ReadyMadeSheet";
 import { StepList } from "@/components/instructions/StepList";
 import { Column, Inline } from "@/components/Layout";
 import { Page, type PageRef } from "@/components/Page";
+import { PictureButton } from "@/components/pictures/PictureButton";
 import { Heading } from "@/components/Text";
 import { useOwner } from "@/context/owner";
 import { useAccount } from "@/context/planner";
