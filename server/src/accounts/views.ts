@@ -4,7 +4,7 @@ import type {
   SignedInPhone,
 } from "@picture-steps/core/api/accounts";
 import { desc, eq, inArray, or, type SQL, sql } from "drizzle-orm";
-import { pick } from "es-toolkit";
+import { groupBy, pick } from "es-toolkit";
 import type { Queries } from "../db/connection";
 import { accounts, links, phones } from "../db/schema/accounts";
 import { counters } from "../db/schema/sync";
@@ -27,6 +27,8 @@ async function accountsWhere(db: Queries, which: SQL): Promise<Account[]> {
     .innerJoin(accounts, eq(accounts.id, links.supportId))
     .where(or(inArray(links.userId, ids), inArray(links.supportId, ids)))
     .orderBy(links.createdAt);
+  const bySupporter = groupBy(theirLinks, (link) => link.supporter.id);
+  const byUser = groupBy(theirLinks, (link) => link.userId);
 
   return rows.map((row) => ({
     ...pick(row, [
@@ -40,12 +42,8 @@ async function accountsWhere(db: Queries, which: SQL): Promise<Account[]> {
       "tz",
     ]),
     hasPassword: row.passwordHash !== null,
-    linkedUserIds: theirLinks
-      .filter((link) => link.supporter.id === row.id)
-      .map((link) => link.userId),
-    supporters: theirLinks
-      .filter((link) => link.userId === row.id)
-      .map((link) => link.supporter),
+    linkedUserIds: bySupporter[row.id]?.map((link) => link.userId) ?? [],
+    supporters: byUser[row.id]?.map((link) => link.supporter) ?? [],
     updatedAt: row.updatedAt.toISOString(),
   }));
 }
