@@ -202,3 +202,23 @@ test("any value in any field of a change gets a result", async () => {
     results.filter(({ status, message }) => status === "rejected" && !message)
   ).toEqual([]);
 });
+
+test("a request that the database refuses midway stores nothing, and its repeat succeeds", async () => {
+  const changes = [
+    create("event", user),
+    create("event", user, { title: "Refused", ...longHistory() }),
+    ...range(5).map(() => create("event", user, longHistory())),
+  ];
+  await server.db.$client.query(
+    "alter table events add constraint refuse check (title <> 'Refused')"
+  );
+  const response = await user.request("POST", "/sync", {
+    since: null,
+    changes,
+  });
+  await server.db.$client.query("alter table events drop constraint refuse");
+
+  expect(response.statusCode).toBe(500);
+  expect(await everything(user)).toEqual([]);
+  expect(statuses(await sync(user, changes))).toEqual(Array(7).fill("applied"));
+});

@@ -1,9 +1,16 @@
 import { randomUUID } from "node:crypto";
 import type { SyncReply } from "@picture-steps/core/api/sync";
 import { expect } from "vitest";
-import type { TestAccount } from "./harness";
 
 type Fields = Record<string, unknown>;
+
+type Phone = {
+  request(
+    method: "POST",
+    url: string,
+    payload: object
+  ): Promise<{ statusCode: number; body: string }>;
+};
 
 export type Change = {
   type: string;
@@ -101,18 +108,18 @@ export function longHistory() {
 }
 
 export async function sync(
-  account: TestAccount,
+  phone: Phone,
   changes: unknown[] = [],
   since: string | null = null,
   report: Fields = {}
 ): Promise<SyncReply> {
-  const response = await account.request("POST", "/sync", {
+  const response = await phone.request("POST", "/sync", {
     since,
     changes,
     ...report,
   });
   expect(response.statusCode, response.body.slice(0, 200)).toBe(200);
-  return response.json();
+  return JSON.parse(response.body);
 }
 
 export function statuses({ results }: SyncReply) {
@@ -123,25 +130,25 @@ export function revs(changes: { rev: string }[]) {
   return changes.map(({ rev }) => rev).sort();
 }
 
-export async function pages(account: TestAccount, since: string | null = null) {
-  const replies = [await sync(account, [], since)];
+export async function pages(phone: Phone, since: string | null = null) {
+  const replies = [await sync(phone, [], since)];
   while (replies.at(-1)!.more)
-    replies.push(await sync(account, [], replies.at(-1)!.cursor));
+    replies.push(await sync(phone, [], replies.at(-1)!.cursor));
   return replies;
 }
 
-export async function everything(account: TestAccount) {
-  return (await pages(account)).flatMap(({ changes }) => changes);
+export async function everything(phone: Phone) {
+  return (await pages(phone)).flatMap(({ changes }) => changes);
 }
 
-export async function stored(account: TestAccount, { type, record }: Change) {
-  return (await everything(account)).find(
+export async function stored(phone: Phone, { type, record }: Change) {
+  return (await everything(phone)).find(
     (change) => change.type === type && change.record.id === record.id
   )!;
 }
 
-export async function openConflicts(account: TestAccount) {
-  return (await everything(account))
+export async function openConflicts(phone: Phone) {
+  return (await everything(phone))
     .filter((change) => change.type === "conflict")
     .filter(({ record }) => !record.deleted);
 }
