@@ -88,4 +88,9 @@ module.exports = defineConfig([
     ignores: ["**/*.d.ts"],
     rules: { "import/no-default-export": "error" },
   },
+  {
+    // The benchmarks' peers are not installed with the app. `tsc -p bench` checks these imports.
+    files: ["bench/**"],
+    rules: { "import/no-unresolved": "off" },
+  },
 ]);

@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { inTransaction } from "@picture-steps/server/db/connection";
+import { lockOwners } from "@picture-steps/server/sync/store";
 import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 import { colourAt } from "../server/picture-fixtures";
@@ -96,4 +98,16 @@ test("a link or sign-in that ends is refused by both servers at once", async () 
         .statusCode
     ).toBe(401);
   }
+});
+
+test("a writer that falls silent loses its lock to the other server", async () => {
+  const { db, user, launch } = await startSite();
+  const phone = phoneAt(await launch(), user);
+  const event = create("event", user);
+  const silent = inTransaction(db, async (tx) => {
+    await lockOwners(tx, [user.id]);
+    await sync(phone, [event]);
+  });
+  await expect(silent).rejects.toThrow();
+  expect(revs(await everything(phone))).toEqual([event.rev]);
 });

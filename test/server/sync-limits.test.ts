@@ -157,6 +157,18 @@ test("changes to more large records than fit in memory are answered in turns", a
   expect(revs(await everything(user))).toEqual(revs(edits));
 });
 
+test("changes with a great many faults are answered in turns", async () => {
+  const changes = [
+    create("event", user, { changedDays: Array(limits.changedDays).fill({}) }),
+    create("event", user),
+  ];
+  expect(await sync(user, changes)).toMatchObject({
+    more: true,
+    results: [{ status: "rejected" }],
+  });
+  expect(statuses(await sync(user, changes.slice(1)))).toEqual(["applied"]);
+});
+
 test("any value in any field of a change gets a result", async () => {
   const value = fc.oneof(
     fc

@@ -11,7 +11,7 @@ const reminderReportSchema = z.object({
 });
 
 export const syncRequestSchema = z.object({
-  since: z.string().nullable(),
+  since: z.string().max(1_000_000).nullable(),
   // Checked one by one, so that a bad change blocks no other.
   changes: z.array(z.unknown()).max(limits.changesPerRequest),
   tz: field.timeZone.optional(),

@@ -9,6 +9,9 @@ import { describeInvalid } from "../errors";
 /** A valid change. Its `record` is tidied for storing, and `asSent` is what the phone holds. */
 export type CheckedChange = SentChange & { asSent: unknown };
 
+/** One request can hold millions of faults, and describing them all would stall the server. */
+const MAX_FAULTS = 10_000;
+
 const envelopeSchema = z.compile(
   z.object({
     type: z.enum(recordTypes),
@@ -54,15 +57,17 @@ export function isChange(
   return "record" in entry;
 }
 
-/** Gives each input as a valid change, or as its rejection. */
+/** Gives each input as a valid change or its rejection, up to where the faults grow too many. */
 export function checkChanges(
   inputs: unknown[],
   now: string
 ): (CheckedChange | ChangeResult)[] {
   // An edit that follows a rejected one takes over its base, or the phone would conflict with itself.
   const rejections = new Map<string | null, { baseRev: string | null }>();
+  let faults = 0;
 
-  return inputs.map((input) => {
+  return inputs.flatMap((input) => {
+    if (faults > MAX_FAULTS) return [];
     const envelope = envelopeSchema.safeParse(input);
     if (envelope.error) {
       return rejected(
@@ -74,6 +79,7 @@ export function checkChanges(
     const { baseRev } = rejections.get(envelope.data.baseRev) ?? envelope.data;
     const { data: record, error } = schemas[type].safeParse(asSent);
     if (error) {
+      faults += error.issues.length;
       rejections.set(rev, { baseRev });
       return rejected(rev, describeInvalid(error));
     }

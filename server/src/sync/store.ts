@@ -37,6 +37,10 @@ export async function lockOwners(
   tx: Transaction,
   ownerIds: string[]
 ): Promise<Locks> {
+  // A server that vanishes without closing its connection must not keep the locks.
+  await tx.$client.query(
+    "set local idle_in_transaction_session_timeout = '20s'"
+  );
   // One order for everyone rules out deadlocks. As float8, the driver gives numbers, not strings.
   const { rows } = await tx.$client.query<Counter>(
     `insert into counters (owner_id)
