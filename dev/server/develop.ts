@@ -58,6 +58,7 @@ async function comesUp(url: string, signal: AbortSignal): Promise<boolean> {
 function printWelcome(target: Target, apiUrl: string): void {
   const lines = [
     `Picture Step By Step is running. ${target.howToOpen(APP_PORT)}`,
+    "The first opening builds the app, which can take a few minutes.",
     "",
     `Test logins, all with the password ${password}`,
     ...Object.values(logins).map(
