@@ -4,7 +4,7 @@ import type {
   Client,
 } from "@picture-steps/core/api/accounts";
 import { and, eq, isNotNull, sql } from "drizzle-orm";
-import { upsertRows } from "./bulk";
+import { isAmong, upsertRows } from "./bulk";
 import type { Db } from "./database";
 import { countUnsent } from "./outbox";
 import { recordTables } from "./records";
@@ -42,6 +42,21 @@ export async function storeAccounts(
   await db
     .delete(endedLinks)
     .where(sql`${endedLinks.id} in (select id from accounts)`);
+}
+
+/** Also notes the support persons whose link has ended. */
+export async function storeOwnAccount(db: Db, account: Account): Promise<void> {
+  const before = (await readPeople(db, account.id))?.account.supporters ?? [];
+  await storeAccounts(db, [account]);
+  const ids = account.supporters.map(({ id }) => id);
+  await db.delete(endedLinks).where(isAmong(endedLinks.id, ids));
+  await upsertRows(
+    db,
+    endedLinks,
+    before
+      .filter(({ id }) => !ids.includes(id))
+      .map((supporter) => ({ ...supporter, unsentEdits: 0 }))
+  );
 }
 
 export async function queueAccountChange(

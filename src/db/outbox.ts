@@ -1,17 +1,22 @@
 import type { ChangeResult, SentChange } from "@picture-steps/core/api/sync";
 import { limits } from "@picture-steps/core/limits";
-import { and, eq, isNull, lte, sql } from "drizzle-orm";
+import { and, eq, isNull, lte, sql, type SQL } from "drizzle-orm";
 import { takeWhile } from "es-toolkit";
 import { isAmong, upsertRows } from "./bulk";
 import type { Db } from "./database";
 import { removeMeta } from "./meta";
 import { recordTables } from "./records";
-import { outbox, pictures } from "./schema";
+import {
+  answers,
+  conflicts,
+  outbox,
+  pictures,
+  runs,
+  type EditableType,
+} from "./schema";
 
-/** Far below the server's limit, so that a request fits its timeout on a slow network. */
-const BATCH_BYTES = 400_000;
-
-export async function nextBatch(db: Db): Promise<SentChange[]> {
+/** The oldest edits that fit in `room` bytes, and at least one. */
+export async function nextBatch(db: Db, room: number): Promise<SentChange[]> {
   const waiting = await db
     .select({
       position: outbox.position,
@@ -24,7 +29,7 @@ export async function nextBatch(db: Db): Promise<SentChange[]> {
   if (waiting.length === 0) return [];
   let total = 0;
   const last =
-    takeWhile(waiting, ({ bytes }) => (total += bytes) <= BATCH_BYTES).at(-1) ??
+    takeWhile(waiting, ({ bytes }) => (total += bytes) <= room).at(-1) ??
     waiting[0];
   const { type, rev, baseRev, record } = outbox;
   const batch = await db
@@ -81,18 +86,7 @@ export async function settleResults(
     if (result.status === "rejected") await keepRefused(db, result);
     else answered.push(result.rev);
   }
-  const removed = await db
-    .delete(outbox)
-    .where(isAmong(outbox.rev, answered))
-    .returning({ isResend: outbox.isResend });
-  const waitingResend = and(eq(outbox.isResend, true), isNull(outbox.refusal));
-  if (
-    removed.some(({ isResend }) => isResend) &&
-    (await db.$count(outbox, waitingResend)) === 0
-  ) {
-    // Pulls passed over these records while they waited, so start once more from nothing.
-    await removeMeta(db, "cursorKey");
-  }
+  await db.delete(outbox).where(isAmong(outbox.rev, answered));
 }
 
 /**
@@ -100,23 +94,20 @@ export async function settleResults(
  * write under its own rev. The server ignores the revs that it still knows.
  */
 export async function queueResends(db: Db, accountId: string): Promise<void> {
-  for (const type of [
-    "event",
-    "instruction",
-    "survey",
-    "mark",
-    "run",
-    "answer",
-  ] as const) {
+  const writable: Partial<Record<EditableType, SQL>> = {
+    run: eq(runs.ownerId, accountId),
+    answer: eq(answers.ownerId, accountId),
+    conflict: and(eq(conflicts.lostBy, accountId), eq(conflicts.deleted, true)),
+  };
+  for (const type of Object.keys(recordTables) as EditableType[]) {
     const table = recordTables[type];
-    const ownerOnly = type === "run" || type === "answer";
     const rows = await db
       .select()
       .from(table)
       .where(
         and(
           sql`${table.id} not in (select record_id from outbox where type = ${type})`,
-          ownerOnly ? eq(table.ownerId, accountId) : undefined
+          writable[type]
         )
       );
     await upsertRows(

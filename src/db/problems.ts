@@ -89,9 +89,11 @@ export async function settleRefusedEdit(
   if (choice === "retry") return putRecord(editor, edit.type, edit.record);
   const table = recordTables[edit.type];
   await editor.db.delete(outbox).where(eq(outbox.rev, edit.rev));
-  await editor.db
-    .delete(table)
-    .where(and(eq(table.id, edit.recordId), eq(table.rev, edit.rev)));
+  const isRefused = and(eq(table.id, edit.recordId), eq(table.rev, edit.rev));
+  // Offline, a record that the server has must not vanish with its reminders.
+  if (edit.baseRev)
+    await editor.db.update(table).set({ rev: edit.baseRev }).where(isRefused);
+  else await editor.db.delete(table).where(isRefused);
   // A pull from the start brings back the server's version, if it has one.
   await removeMeta(editor.db, "cursorKey");
   editor.written.add(edit.type);

@@ -5,6 +5,7 @@ import {
   removeOwner,
   settleAccountChange,
   storeAccounts,
+  storeOwnAccount,
   unsentAccountChanges,
 } from "@/db/accounts";
 import type { Db } from "@/db/database";
@@ -27,24 +28,30 @@ export async function publishPeople({
     state.setState({ clients: people.clients });
 }
 
-export async function sendAccountChanges({
+async function fetchAccount({
   database,
   call,
-  accountId,
+  changed,
 }: Workspace): Promise<void> {
+  const account = await call(calls.account());
+  await database.write((db) => storeOwnAccount(db, account));
+  changed(["links"]);
+}
+
+async function fetchClients({ database, call }: Workspace): Promise<void> {
+  const clients = await call(calls.clients());
+  await database.write((db) => storeAccounts(db, clients));
+}
+
+export async function sendAccountChanges(workspace: Workspace): Promise<void> {
+  const { database, call, accountId } = workspace;
   for (const { id, change } of await database.read(unsentAccountChanges)) {
     await call(calls.changeAccount(id, change)).catch((error: unknown) => {
-      // The link has ended, which the sync that follows finds out and says.
-      if (!hasCode(error, "forbidden", "not_found")) throw error;
+      // A change that can never go through must not hold up the records.
+      if (!hasCode(error, "forbidden", "not_found", "bad_request")) throw error;
     });
-    const fetched =
-      id === accountId ?
-        [await call(calls.account())]
-      : await call(calls.clients());
-    await database.write(async (db) => {
-      await storeAccounts(db, fetched);
-      await settleAccountChange(db, id, change);
-    });
+    await (id === accountId ? fetchAccount : fetchClients)(workspace);
+    await database.write((db) => settleAccountChange(db, id, change));
   }
 }
 
@@ -53,14 +60,9 @@ export async function refreshPeople(
   workspace: Workspace,
   accountUpdatedAt: string
 ): Promise<void> {
-  const { database, call, state } = workspace;
-  const known = state.getState().account;
-  const account =
-    known.updatedAt === accountUpdatedAt ? [] : [await call(calls.account())];
-  const clients = known.role === "support" ? await call(calls.clients()) : [];
-  const fetched = [...account, ...clients];
-  if (fetched.length > 0)
-    await database.write((db) => storeAccounts(db, fetched));
+  const known = workspace.state.getState().account;
+  if (known.updatedAt !== accountUpdatedAt) await fetchAccount(workspace);
+  if (known.role === "support") await fetchClients(workspace);
   await publishPeople(workspace);
 }
 

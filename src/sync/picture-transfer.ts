@@ -58,25 +58,19 @@ export async function uploadPictures({
   return isComplete;
 }
 
-async function download(
-  { folder, call }: Workspace,
-  remoteKey: string
-): Promise<string> {
-  const name = remoteKey.replaceAll("/", "-");
-  await folder.write(name, await call(calls.download(remoteKey)));
-  return name;
-}
-
 /** Answers with file names by picture id, leaving out any that the server cannot give. */
 export async function downloadGroup(
-  workspace: Workspace,
+  { database, folder, call, changed }: Workspace,
   group: Picture[]
 ): Promise<Record<string, string>> {
   const names: Record<string, string> = {};
+  const files = new Map<string, Uint8Array<ArrayBuffer>>();
   const downloads = group.map(async ({ id, remoteKey, localPath }) => {
+    if (!remoteKey) return;
+    const name = localPath ?? remoteKey.replaceAll("/", "-");
     try {
-      if (remoteKey)
-        names[id] = localPath ?? (await download(workspace, remoteKey));
+      if (!localPath) files.set(name, await call(calls.download(remoteKey)));
+      names[id] = name;
     } catch (error) {
       if (!hasCode(error, "not_found", "forbidden", "server_fault"))
         throw error;
@@ -84,8 +78,14 @@ export async function downloadGroup(
   });
   // What did arrive is kept even when the connection broke.
   await Promise.allSettled(downloads);
-  await workspace.database.write((db) => setLocalPaths(db, names));
-  workspace.changed(["picture"]);
+  if (files.size > 0) {
+    // Inside the write, tidying cannot take a new file for a stray.
+    await database.write(async (db) => {
+      for (const [name, bytes] of files) await folder.write(name, bytes);
+      await setLocalPaths(db, names);
+    });
+    changed(["picture"]);
+  }
   await Promise.all(downloads);
   return names;
 }

@@ -1,5 +1,4 @@
 import type { AccountChange } from "@picture-steps/core/api/accounts";
-import { noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 import { queueAccountChange, type People } from "@/db/accounts";
 import type { Database } from "@/db/database";
@@ -10,7 +9,7 @@ import { createCaller, type SignInEnd } from "@/services/api/signed-in";
 import type { Reminders } from "@/services/notifications";
 import type { Services } from "@/services/services";
 import { oneAtATime } from "@/utils/one-at-a-time";
-import { cursorKey } from "./cursor";
+import { readCursor } from "./cursor";
 import { publishPeople } from "./people";
 import { createPictureSync } from "./picture-sync";
 import { createRecordExchange } from "./record-exchange";
@@ -47,13 +46,14 @@ export async function createPlanner(
   const accountId = people.account.id;
   const closing = new AbortController();
   const listeners = new Set<ChangeListener>();
+  const { since } = await readCursor({ accountId, services, database });
   const initial: WorkspaceState = {
     ...people,
     settings: await readSettings(keyValues, accountId),
     reminders: null,
     galleryAllowed: true,
     connection: "ok",
-    firstPull: (await keyValues.getItem(cursorKey(accountId))) ? null : 0,
+    firstPull: since === null ? 0 : null,
   };
   const state = createStore(() => initial);
   const workspace: Workspace = {
@@ -86,20 +86,24 @@ export async function createPlanner(
       void topUpReminders();
   }
 
-  async function edit<T>(work: (editor: Editor) => Promise<T>): Promise<T> {
+  async function save<T>(work: (editor: Editor) => Promise<T>): Promise<T> {
     const written: Editor["written"] = new Set();
     const result = await database.write((db) =>
       work({ db, accountId, now: system.now(), newId: system.newId, written })
     );
-    if (written.size > 0) changed([...written, "outbox"]);
+    if (written.size > 0) {
+      changed([...written, "outbox"]);
+      void syncing.run();
+    }
     return result;
   }
 
   const syncing = oneAtATime(async () => {
     if (closing.signal.aborted) return;
     try {
-      await edit(abandonLeftRuns);
       await exchangeRecords();
+      // Only now is it known that no other device went on with them.
+      await save(abandonLeftRuns);
       state.setState({ connection: "ok" });
     } catch (error) {
       state.setState({
@@ -108,8 +112,7 @@ export async function createPlanner(
       });
     }
     if (closing.signal.aborted) return;
-    // Whatever fails here is tried again after the next sync.
-    pictures.run().catch(noop);
+    void pictures.run();
     await topUpReminders();
   });
 
@@ -122,11 +125,7 @@ export async function createPlanner(
   return {
     ...workspace,
     reminders: { ...reminders, rescheduleWindow: topUpReminders },
-    async save(work) {
-      const result = await edit(work);
-      void syncing.run();
-      return result;
-    },
+    save,
     async changeAccount(id, change) {
       await database.write((db) => queueAccountChange(db, id, change));
       await publishPeople(workspace);

@@ -13,6 +13,10 @@ import {
 } from "./people";
 import type { Subject, Workspace } from "./workspace";
 
+/** Batches start small and double, so that some get through in time on the slowest network. */
+const FIRST_BATCH_BYTES = 32_000;
+const LARGEST_BATCH_BYTES = 1_000_000;
+
 async function storeReply(
   db: Db,
   accountId: string,
@@ -23,6 +27,7 @@ async function storeReply(
   await storeReceived(db, reply.changes);
   const subjects: Subject[] = uniq(reply.changes.map(({ type }) => type));
   if (reply.results.length > 0) subjects.push("outbox");
+  if (reply.restored) subjects.push("picture");
   return subjects;
 }
 
@@ -34,7 +39,10 @@ export function createRecordExchange(
   let checkedOwners: string[] = [];
 
   async function store(reply: SyncReply): Promise<void> {
-    const hasNewOwners = !isEqual(reply.owners, checkedOwners);
+    const hasNewOwners =
+      !isEqual(reply.owners, checkedOwners) ||
+      // The list of clients can show a link that began and ended between two replies.
+      state.getState().clients.some(({ id }) => !reply.owners.includes(id));
     const isEmpty = reply.changes.length + reply.results.length === 0;
     if (isEmpty && !hasNewOwners && !reply.restored) return;
     const subjects = await database.write(async (db): Promise<Subject[]> => {
@@ -50,9 +58,11 @@ export function createRecordExchange(
 
   async function exchangeUntilLevel(): Promise<SyncReply> {
     let last: SyncReply | null = null;
+    let room = FIRST_BATCH_BYTES;
     for (;;) {
       const { key, since } = await readCursor(workspace);
-      const changes = await database.read(nextBatch);
+      const changes = await database.read((db) => nextBatch(db, room));
+      if (changes.length > 0) room = Math.min(room * 2, LARGEST_BATCH_BYTES);
       // One more call after receiving tells support persons that their changes arrived.
       const isLevel =
         since !== null && changes.length === 0 && last?.changes.length === 0;

@@ -4,7 +4,7 @@ import { limits } from "@picture-steps/core/limits";
 import { Mutex } from "async-mutex";
 import { memoize, noop } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { readPeople, storeAccounts } from "@/db/accounts";
+import { readPeople, storeOwnAccount } from "@/db/accounts";
 import { openDatabase } from "@/db/database";
 import { removeMeta } from "@/db/meta";
 import { calls } from "@/services/api/calls";
@@ -52,7 +52,7 @@ function createSession(services: Services): StoreApi<SessionState> {
     try {
       if (fetched) {
         await database.write(async (db) => {
-          await storeAccounts(db, [fetched]);
+          await storeOwnAccount(db, fetched);
           await removeMeta(db, "communityCheckedAt");
         });
       }
@@ -65,6 +65,9 @@ function createSession(services: Services): StoreApi<SessionState> {
           people,
           (end) => void endSignIn(planner, end)
         ));
+      planner?.state.subscribe(({ connection }, before) => {
+        if (connection === "ok" && before.connection !== "ok") resume();
+      });
       return planner;
     } finally {
       if (!planner) await database.close();
@@ -72,7 +75,6 @@ function createSession(services: Services): StoreApi<SessionState> {
   }
 
   async function erase(accountId: string): Promise<void> {
-    await keyValues.setItem(ERASING_KEY, accountId);
     await notifier.clear();
     await tokens.clear();
     await databases.remove(databaseName(accountId));
@@ -92,6 +94,8 @@ function createSession(services: Services): StoreApi<SessionState> {
     planner: Planner,
     phase: "signedOut" | "removed"
   ): Promise<void> {
+    // A full disk must not keep the data from being removed.
+    await keyValues.setItem(ERASING_KEY, planner.accountId).catch(noop);
     session.setState({ phase, planner: null });
     await planner.close();
     await erase(planner.accountId);
@@ -103,6 +107,12 @@ function createSession(services: Services): StoreApi<SessionState> {
       if (end === "removed") await leave(planner, end).catch(noop);
       else session.setState({ phase: end });
     });
+  }
+
+  /** An account that was turned off and on again goes on unaided, since a client may have no password. */
+  function resume(): void {
+    if (session.getState().phase === "expired")
+      session.setState({ phase: "signedIn" });
   }
 
   async function start(): Promise<void> {

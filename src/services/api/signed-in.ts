@@ -1,7 +1,7 @@
 import type { Tokens } from "@picture-steps/core/api/auth";
 import { MINUTE, SECOND } from "@picture-steps/core/days";
 import { Mutex } from "async-mutex";
-import { jwtDecode } from "jwt-decode";
+import { jwtDecode, type JwtPayload } from "jwt-decode";
 import type { Services } from "../services";
 import { ApiError, hasCode, send, type Call } from "./http";
 
@@ -10,12 +10,8 @@ export type Caller = <T>(call: Call<T>) => Promise<T>;
 /** `expired` keeps the phone's data. `removed` was done on purpose from elsewhere, and clears it. */
 export type SignInEnd = "expired" | "removed";
 
-export function accountIdOf({ accessToken }: Tokens): string {
-  return jwtDecode<{ sub: string }>(accessToken).sub;
-}
-
-function expiresAt({ accessToken }: Tokens): number {
-  return jwtDecode<{ exp: number }>(accessToken).exp * SECOND;
+function claimsOf({ accessToken }: Tokens): Required<JwtPayload> {
+  return jwtDecode(accessToken);
 }
 
 /** Sends calls as one account, refreshing its tokens at most once for each. */
@@ -26,10 +22,12 @@ export function createCaller(
   onEnd: (end: SignInEnd) => void
 ): Caller {
   const refreshing = new Mutex();
+  // Without this, a phone whose clock is ahead would refresh before every call.
+  let clockLead = 0;
 
   async function currentTokens(): Promise<Tokens> {
     const tokens = await services.tokens.read();
-    if (tokens && accountIdOf(tokens) === accountId) return tokens;
+    if (tokens && claimsOf(tokens).sub === accountId) return tokens;
     throw new ApiError("not_signed_in", "This account is not signed in");
   }
 
@@ -45,13 +43,15 @@ export function createCaller(
       } as const;
       const tokens = await send<Tokens>(services, call, undefined, closing);
       if (!closing.aborted) await services.tokens.write(tokens);
+      clockLead = services.system.now() - claimsOf(tokens).iat * SECOND;
       return tokens;
     });
   }
 
   async function sendSignedIn<T>(call: Call<T>): Promise<T> {
     const tokens = await currentTokens();
-    if (expiresAt(tokens) - services.system.now() > MINUTE) {
+    const serverNow = services.system.now() - clockLead;
+    if (claimsOf(tokens).exp * SECOND - serverNow > MINUTE) {
       try {
         return await send(services, call, tokens.accessToken, closing);
       } catch (error) {
