@@ -1,0 +1,27 @@
+import fc from "fast-check";
+import { afterAll, test, vi } from "vitest";
+import { startServer } from "../../server/harness";
+import { live } from "./history";
+import { expectPromisesKept } from "./promises";
+import { anyHistory } from "./steps";
+
+const { MODE, HISTORIES, SEED } = process.env;
+const numRuns = Number(HISTORIES ?? (MODE === "thorough" ? 5000 : 50));
+const seed = Number(SEED ?? 1);
+
+// PostgreSQL does not crash here, so its commits need not wait for the disk.
+vi.stubEnv("PGOPTIONS", "-c synchronous_commit=off");
+const server = await startServer();
+afterAll(server.close);
+
+test(
+  `nothing is lost or leaked in ${numRuns} histories of edits and faults (seed ${seed})`,
+  { timeout: 0 },
+  () =>
+    fc.assert(
+      fc.asyncProperty(anyHistory, (history) =>
+        live(server, history, expectPromisesKept)
+      ),
+      { numRuns, seed }
+    )
+);
