@@ -7,6 +7,9 @@ import { SystemSettings } from "./SystemSettings";
 
 const LOCK = "dev.phone";
 
+/** A phone's multi-line field grows with its text. */
+const phoneLikeFields = "textarea { field-sizing: content }";
+
 type Turn = "unknown" | "waiting" | "ours";
 
 /** Only one tab can open SQLite's files. The others wait until it closes. */
@@ -51,6 +54,7 @@ export function BrowserPhone({
       )}
       {turn === "ours" && (
         <>
+          <style>{phoneLikeFields}</style>
           <Notices />
           <View style={styles.fill}>{children}</View>
           <SystemSettings />
