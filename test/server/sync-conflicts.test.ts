@@ -233,6 +233,19 @@ test("times from the future are cut to now, and the sender is told", async () =>
   expect(await everything(user)).toEqual(changes);
 });
 
+test("a tick and its undoing from a clock that is ahead keep their order", async () => {
+  const tick = create("mark", user, { updatedAt: "2999-01-01T08:00:00Z" });
+  const undoing = create("mark", user, {
+    updatedAt: "2999-01-01T08:00:05Z",
+    done: false,
+  });
+  await sync(user, [tick, undoing]);
+  const timeOf = async (mark: Change) =>
+    Date.parse((await stored(user, mark)).record.updatedAt);
+  expect(await timeOf(tick)).toBeLessThan(await timeOf(undoing));
+  expect(await timeOf(undoing)).toBeLessThanOrEqual(Date.now());
+});
+
 describe("facts", () => {
   test("a completed run beats any other state, whatever the times and the base", async () => {
     const run = await saved("run", user);

@@ -37,6 +37,7 @@ const samples = {
   }),
   instruction: () => ({
     title: "Make tea",
+    pictureId: null,
     steps: [{ id: "boil", text: "Boil water", pictureId: null }],
   }),
   survey: (id: string) => ({

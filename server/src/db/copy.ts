@@ -2,6 +2,7 @@ import { finished } from "node:stream/promises";
 import { from as copyFrom } from "pg-copy-streams";
 import type { Transaction } from "./connection";
 
+const special = /[\\\t\n\r]/g;
 const escapes: Record<string, string> = {
   "\\": "\\\\",
   "\t": "\\t",
@@ -12,7 +13,10 @@ const escapes: Record<string, string> = {
 function copyValue(value: unknown): string {
   if (value === null) return "\\N";
   const text = typeof value === "string" ? value : JSON.stringify(value);
-  return text.replace(/[\\\t\n\r]/g, (special) => escapes[special]);
+  // Searching is much quicker than replacing, and few values need it.
+  return text.search(special) < 0 ?
+      text
+    : text.replace(special, (found) => escapes[found]);
 }
 
 /** Values in COPY's text format. Objects become JSON. */

@@ -1,5 +1,4 @@
 import type { ChangeResult, SentChange } from "@picture-steps/core/api/sync";
-import { toIso } from "@picture-steps/core/days";
 import * as field from "@picture-steps/core/fields";
 import { recordSchemas, recordTypes } from "@picture-steps/core/records";
 import { mapValues } from "es-toolkit";
@@ -27,26 +26,6 @@ const schemas = mapValues(recordSchemas, (schema) => z.compile(schema));
 /** Whatever a malformed change can be answered by. */
 const revSchema = z.object({ rev: z.string() }).catch({ rev: "" });
 
-const timeFields = [
-  "updatedAt",
-  "startedAt",
-  "finishedAt",
-  "submittedAt",
-] as const;
-
-/** Cuts times from the future to now, and writes all as they will be read back. */
-function settleTimes(
-  record: Partial<Record<(typeof timeFields)[number], string | null>>,
-  now: string
-): void {
-  for (const name of timeFields) {
-    const sent = record[name];
-    if (!sent) continue;
-    const time = sent.length === now.length ? sent : toIso(Date.parse(sent));
-    record[name] = time < now ? time : now;
-  }
-}
-
 export function rejected(rev: string, message: string): ChangeResult {
   return { rev, status: "rejected", message };
 }
@@ -59,8 +38,7 @@ export function isChange(
 
 /** Gives each input as a valid change or its rejection, up to where the faults grow too many. */
 export function checkChanges(
-  inputs: unknown[],
-  now: string
+  inputs: unknown[]
 ): (CheckedChange | ChangeResult)[] {
   // An edit that follows a rejected one takes over its base, or the phone would conflict with itself.
   const rejections = new Map<string | null, { baseRev: string | null }>();
@@ -83,7 +61,6 @@ export function checkChanges(
       rejections.set(rev, { baseRev });
       return rejected(rev, describeInvalid(error));
     }
-    settleTimes(record, now);
     return { type, rev, baseRev, sentBack, record, asSent } as CheckedChange;
   });
 }

@@ -8,7 +8,7 @@ import type { Database } from "../db/connection";
 import { readCursor, writeCursor } from "./cursor";
 import { keepReport } from "./phone-report";
 import { pull } from "./pull";
-import { push, type Pushed } from "./push";
+import { push } from "./push";
 import type { Standing } from "./standing";
 
 /** Takes a phone's changes and answers with the ones that it lacks, as a `SyncReply` in JSON. */
@@ -21,18 +21,14 @@ export async function exchange(
   const acknowledged = since === null ? {} : readCursor(since, standing);
   const restored = acknowledged === null;
   const from = acknowledged ?? {};
-  const accountUpdatedAt = await keepReport(db, caller, standing, {
-    tz,
-    reminders,
-    pulledSeq: from[caller.accountId] ?? 0,
-  });
+  const pulledSeq = from[caller.accountId] ?? 0;
 
   // After a restore, changes may rest on revs that are gone. They wait until those are sent back.
   const taken = restored ? [] : changes;
-  const { results, outcomes, owners }: Pushed =
-    taken.length > 0 ?
-      await push(db, caller, standing.owners, taken)
-    : { results: [], outcomes: [], owners: standing.owners };
+  const [accountUpdatedAt, { results, outcomes, owners }] = await Promise.all([
+    keepReport(db, caller, standing, { tz, reminders, pulledSeq }),
+    push(db, caller, standing.owners, taken),
+  ]);
 
   const page = await pull(
     db,

@@ -7,11 +7,12 @@ import { judge } from "./judge";
 import { type Ledger, loadLedger, recordKey, saveLedger } from "./ledger";
 import { type Owner, readStanding } from "./standing";
 import { lockOwners, type Version } from "./store";
+import { settleTimes } from "./times";
 
 /** The current version of a record that the request named, and whether it is just what was sent. */
 type Outcome = { version: Version; asSent: boolean };
 
-export type Pushed = {
+type Pushed = {
   results: ChangeResult[];
   outcomes: Outcome[];
   /** As they stood at the commit. */
@@ -33,16 +34,21 @@ function outcomesOf({ current }: Ledger, changes: CheckedChange[]): Outcome[] {
 }
 
 /** Judges the changes in order and commits them together. */
-export function push(
+export async function push(
   db: Database,
   { accountId, phoneId }: Caller,
   reachable: Owner[],
   inputs: unknown[]
 ): Promise<Pushed> {
+  if (inputs.length === 0)
+    return { results: [], outcomes: [], owners: reachable };
+
   const now = new Date().toISOString();
-  const entries = checkChanges(inputs, now);
+  const entries = checkChanges(inputs);
   const changes = entries.filter(isChange);
-  const named = new Set(changes.map(({ record }) => record.ownerId));
+  const records = changes.map(({ record }) => record);
+  settleTimes(records, now);
+  const named = new Set(records.map(({ ownerId }) => ownerId));
 
   return inTransaction(db, async (tx) => {
     const locks = await lockOwners(
