@@ -1,5 +1,6 @@
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
+import { clamp } from "es-toolkit";
 
 dayjs.extend(utc);
 
@@ -14,8 +15,11 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+const EARLIEST = Date.UTC(1000, 0);
+const LATEST = Date.UTC(10_000, 0) - 1;
+
 function asDay(value: dayjs.Dayjs): Day {
-  return value.toISOString().slice(0, 10);
+  return toIso(value.valueOf()).slice(0, 10);
 }
 
 export function addDays(day: Day, count: number): Day {
@@ -41,6 +45,7 @@ export function eachDay({ from, to }: DayRange): Day[] {
   return Array.from({ length }, (_, index) => asDay(first.add(index, "day")));
 }
 
+/** Stops at the ends of the four-digit years, beyond which dates neither sort nor pass as input. */
 export function toIso(instant: number): string {
-  return new Date(instant).toISOString();
+  return new Date(clamp(instant, EARLIEST, LATEST)).toISOString();
 }

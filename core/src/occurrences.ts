@@ -1,5 +1,5 @@
 import { DAY, toIso, type Day } from "./days";
-import type { CalendarEvent, EventDetails } from "./records";
+import type { CalendarEvent, ChangedDay, EventDetails } from "./records";
 import { dayOf, instantOfClock, toInstant } from "./zones";
 
 /** `date` is the original day in the event's zone. Moving an occurrence never changes it. */
@@ -29,6 +29,16 @@ function weekdayOfNumber(day: number): number {
   return (((day + 4) % 7) + 7) % 7;
 }
 
+/** By date. Where a record lists a date twice, the later entry holds. */
+export function changesOf(event: CalendarEvent): Map<Day, ChangedDay> {
+  return new Map(event.changedDays.map((day) => [day.date, day]));
+}
+
+/** The zone that `movedTo` is read in, so that a later change of zone shifts no moved day. */
+export function firstZoneOf(event: CalendarEvent): string {
+  return (event.earlier.at(0) ?? event).startAt.tz;
+}
+
 /** Consecutive days, beginning at day number `first`. */
 type DayStrip = { first: number; days: Day[] };
 
@@ -37,9 +47,10 @@ function eachScheduled(
   { first, days }: DayStrip,
   visit: (occurrence: Occurrence) => void
 ): void {
-  const changes = new Map(event.changedDays.map((day) => [day.date, day]));
+  const changes = changesOf(event);
   let next = first;
   for (const [index, details] of [...event.earlier, event].entries()) {
+    if (details !== event && event.earlier[index].until < days[0]) continue;
     const { startAt, repeat, endDate } = details;
     const clock = Date.parse(`${startAt.local}:00Z`);
     const start = Math.floor(clock / DAY);
@@ -73,15 +84,15 @@ function eachScheduled(
   }
 }
 
-function movedOccurrences(event: CalendarEvent): Occurrence[] {
-  return event.changedDays.flatMap(({ date, movedTo, status }) => {
+export function movedOccurrences(event: CalendarEvent): Occurrence[] {
+  return [...changesOf(event).values()].flatMap(({ date, movedTo, status }) => {
     if (!movedTo || status === "removed") return [];
     const details =
       event.earlier.find(({ until }) => dayOf(movedTo) <= until) ?? event;
     return {
       eventId: event.id,
       date,
-      startsAt: toInstant(movedTo, details.startAt.tz),
+      startsAt: toInstant(movedTo, firstZoneOf(event)),
       cancelled: status === "cancelled",
       moved: true,
       details,

@@ -1,145 +1,134 @@
 // Changes to an event. None of them alters what a past day of a series shows.
+// `tz` is the zone that the calendar is seen in, which decides where today begins.
 import { isEqual, pick } from "es-toolkit";
-import { addDays, DAY, type Day } from "./days";
-import { occurrenceOn, occurrencesIn } from "./occurrences";
+import { addDays, type Day } from "./days";
+import { firstZoneOf, movedOccurrences, type Occurrence } from "./occurrences";
+import type { CalendarEvent, EventDetails } from "./records";
 import {
-  eventDetailsSchema,
-  type CalendarEvent,
-  type ChangedDay,
-  type EventDetails,
-} from "./records";
-import { dayIn, dayOf, timeOf, toInstant, toLocal } from "./zones";
+  asRemoved,
+  asScheduled,
+  changeDays,
+  changeShownDay,
+  followSchedule,
+} from "./series-days";
+import {
+  detailsOf,
+  firstStart,
+  hasPast,
+  lastPastDate,
+  latest,
+  NEAR,
+  occurrencesNear,
+  repeats,
+  scheduledStart,
+  todayAt,
+  versionsThrough,
+  withoutHistory,
+  type Today,
+} from "./series-versions";
+import { detailsInZone, keepingZone } from "./series-zones";
+import { dayIn, dayOf, startOfDay, toLocal } from "./zones";
 
-export function detailsOf(event: EventDetails): EventDetails {
-  return pick(event, eventDetailsSchema.keyof().options);
-}
+export { detailsInZone, detailsOf, repeats };
 
-export function repeats(details: EventDetails): boolean {
-  return details.repeat.kind !== "none";
+function hasSchedule(event: CalendarEvent, details: EventDetails): boolean {
+  const keys = ["startAt", "repeat", "endDate"] as const;
+  return isEqual(pick(event, keys), pick(details, keys));
 }
 
 function isSeries(event: CalendarEvent): boolean {
   return repeats(event) || event.earlier.length > 0;
 }
 
-/** The event's versions, the present one included, as far as they reach up to `last`. */
-function versionsThrough(
-  event: CalendarEvent,
-  last: Day
-): CalendarEvent["earlier"] {
-  return [...event.earlier, { ...detailsOf(event), until: last }]
-    .map((version) =>
-      version.until > last ? { ...version, until: last } : version
-    )
-    .filter(
-      ({ until }, index, all) => index === 0 || until > all[index - 1].until
-    );
-}
-
-function shownOn({ date, movedTo }: ChangedDay): Day {
-  return movedTo ? dayOf(movedTo) : date;
-}
-
-function hasPast(event: CalendarEvent, today: Day): boolean {
-  return (
-    [...event.earlier, event].some(
-      ({ startAt }) => dayOf(startAt.local) < today
-    ) || event.changedDays.some((day) => shownOn(day) < today)
-  );
-}
-
-function scheduledStart(event: CalendarEvent, date: Day): number | undefined {
-  return occurrenceOn({ ...event, changedDays: [] }, date)?.startsAt;
-}
-
 /** Today follows an edit, unless that would put it in the past or erase what has begun. */
-function firstEditedDay(
+function editFromToday(
   event: CalendarEvent,
   details: EventDetails,
-  now: number
-): Day {
-  const today = dayIn(now, event.startAt.tz);
-  const before = scheduledStart(event, today);
-  const after = scheduledStart({ ...event, ...details, earlier: [] }, today);
-  const follows = before === after || (after ?? before ?? Infinity) > now;
-  return follows ? today : addDays(today, 1);
+  today: Today
+): CalendarEvent {
+  const schedule = withoutHistory({ ...event, ...details });
+  const isRescheduled = !hasSchedule(event, details);
+  const kept = [{ ...event, changedDays: [] }, schedule]
+    .flatMap((version) => occurrencesNear(version, today))
+    .filter(({ date, startsAt }) => {
+      const next = scheduledStart(schedule, date);
+      const follows = isRescheduled && (next ?? startsAt) > today.now;
+      return !follows && next !== scheduledStart(event, date);
+    })
+    .map(({ date }) => date);
+  const last = latest([
+    lastPastDate(event, today, details.startAt.tz),
+    ...kept,
+  ]);
+  return { ...event, ...details, earlier: versionsThrough(event, last) };
 }
 
 export function editEvent(
   event: CalendarEvent,
-  details: EventDetails,
-  now: number
+  entered: EventDetails,
+  now: number,
+  tz = entered.startAt.tz
 ): CalendarEvent {
+  const details = keepingZone(event, entered, now);
   if (isEqual(detailsOf(event), details)) return event;
-  const keepsPast =
-    (isSeries(event) || repeats(details)) &&
-    hasPast(event, dayIn(now, event.startAt.tz));
-  const first = keepsPast ? firstEditedDay(event, details, now) : "";
-  const edited = {
-    ...event,
-    ...details,
-    earlier: keepsPast ? versionsThrough(event, addDays(first, -1)) : [],
-  };
-  const endsEarlier =
-    details.endDate !== event.endDate ? details.endDate : null;
-  const stillStands = (day: ChangedDay): boolean =>
-    scheduledStart(edited, day.date) !== undefined &&
-    !(endsEarlier && shownOn(day) > endsEarlier);
-  return withChangedDays(edited, first, stillStands);
+  const today = todayAt(now, tz);
+  const hasHistory = event.earlier.length + event.changedDays.length > 0;
+  const touchesPast =
+    (repeats(event) || repeats(details)) &&
+    Math.min(firstStart(event), firstStart(details)) < today.start;
+  if (!hasHistory && !touchesPast) return { ...event, ...details };
+  const edited = editFromToday(event, details, today);
+  if (hasSchedule(event, details)) return edited;
+  const { endDate, startAt } = details;
+  const endsSooner = endDate && (!event.endDate || endDate < event.endDate);
+  const end =
+    endsSooner ? startOfDay(addDays(endDate, 1), startAt.tz) : Infinity;
+  return followSchedule(edited, today, end);
 }
 
-/** Drops the changed days from `first` on that no longer stand. */
-function withChangedDays(
-  event: CalendarEvent,
-  first: Day,
-  stands: (day: ChangedDay) => boolean
-): CalendarEvent {
-  const changedDays = event.changedDays.flatMap((day): ChangedDay[] => {
-    if (shownOn(day) < first || stands(day)) return [day];
-    // Without its entry, a day moved out of the past would show there again.
-    return day.date < first ? [{ ...day, status: "removed" }] : [];
-  });
-  return { ...event, changedDays };
-}
-
-/** A series that has a past ends yesterday. Any other event is deleted. */
-export function deleteEvent(event: CalendarEvent, now: number): CalendarEvent {
-  const today = dayIn(now, event.startAt.tz);
-  if (!isSeries(event) || !hasPast(event, today)) {
-    return { ...event, deleted: true };
-  }
-  const endDate = addDays(today, -1);
-  const earlier = versionsThrough(event, endDate);
-  return withChangedDays({ ...event, earlier, endDate }, today, () => false);
-}
-
-/** Whether a series has nothing left from today on, so that deleting it would change nothing. */
-export function hasEnded(event: CalendarEvent, now: number): boolean {
-  const today = dayIn(now, event.startAt.tz);
-  return (
-    event.endDate !== null &&
-    event.endDate < today &&
-    event.changedDays.every(
-      (day) => day.status === "removed" || shownOn(day) < today
-    )
+/** What an event that ends about now still shows from today on. */
+function leftFromToday(event: CalendarEvent, today: Today): Occurrence[] {
+  return [...occurrencesNear(event, today), ...movedOccurrences(event)].filter(
+    ({ startsAt }) => startsAt >= today.start
   );
 }
 
-function changeDay(
+/** A series that has a past ends yesterday. Any other event is deleted. */
+export function deleteEvent(
   event: CalendarEvent,
-  date: Day,
-  change: Partial<ChangedDay>
+  now: number,
+  tz = event.startAt.tz
 ): CalendarEvent {
-  const day: ChangedDay = {
-    date,
-    movedTo: null,
-    status: "planned",
-    ...event.changedDays.find((other) => other.date === date),
-    ...change,
-  };
-  const others = event.changedDays.filter((other) => other.date !== date);
-  const isPlain = day.status === "planned" && !day.movedTo;
-  return { ...event, changedDays: isPlain ? others : [...others, day] };
+  const today = todayAt(now, tz);
+  if (!isSeries(event) || !hasPast(event, today)) {
+    return { ...event, deleted: true };
+  }
+  const endDate = lastPastDate(event, today, event.startAt.tz);
+  const ended = { ...event, endDate, earlier: versionsThrough(event, endDate) };
+  const needless = event.changedDays.filter(
+    ({ date, movedTo }) => date > endDate && !movedTo
+  );
+  return changeDays(ended, [
+    ...needless.map(asScheduled),
+    ...leftFromToday(ended, today).map(asRemoved),
+  ]);
+}
+
+/** Whether a series has nothing left from today on, so that deleting it would change nothing. */
+export function hasEnded(
+  event: CalendarEvent,
+  now: number,
+  tz = event.startAt.tz
+): boolean {
+  const today = todayAt(now, tz);
+  const lastDate =
+    event.endDate ?? (repeats(event) ? null : dayOf(event.startAt.local));
+  return (
+    isSeries(event) &&
+    lastDate !== null &&
+    lastDate < dayIn(today.end + NEAR, event.startAt.tz) &&
+    leftFromToday(event, today).length === 0
+  );
 }
 
 export function setDayCancelled(
@@ -147,9 +136,8 @@ export function setDayCancelled(
   date: Day,
   cancelled: boolean
 ): CalendarEvent {
-  return changeDay(event, date, {
-    status: cancelled ? "cancelled" : "planned",
-  });
+  const status = cancelled ? "cancelled" : "planned";
+  return changeShownDay(event, { date, status });
 }
 
 export function moveDay(
@@ -158,34 +146,6 @@ export function moveDay(
   to: number
 ): CalendarEvent {
   const isBack = to === scheduledStart(event, date);
-  return changeDay(event, date, {
-    movedTo: isBack ? null : toLocal(to, event.startAt.tz),
-  });
-}
-
-/** The same schedule as a clock in `tz` shows its next occurrence. */
-export function detailsInZone(
-  event: CalendarEvent,
-  tz: string,
-  now: number
-): EventDetails {
-  const details = detailsOf(event);
-  const { startAt, repeat, endDate } = details;
-  if (startAt.tz === tz) return details;
-  const plain = { ...event, earlier: [], changedDays: [] };
-  const next =
-    occurrencesIn([plain], { start: now, end: now + 8 * DAY }).at(0)
-      ?.startsAt ?? toInstant(startAt.local, startAt.tz);
-  const shift =
-    (Date.parse(dayIn(next, tz)) - Date.parse(dayIn(next, startAt.tz))) / DAY;
-  const firstDay = addDays(dayOf(startAt.local), shift);
-  return {
-    ...details,
-    startAt: { local: `${firstDay}T${timeOf(toLocal(next, tz))}`, tz },
-    repeat: {
-      ...repeat,
-      weekdays: repeat.weekdays.map((weekday) => (weekday + shift + 7) % 7),
-    },
-    endDate: endDate && addDays(endDate, shift),
-  };
+  const movedTo = isBack ? null : toLocal(to, firstZoneOf(event));
+  return changeShownDay(event, { date, movedTo });
 }
