@@ -1,8 +1,8 @@
 // There is no push service, so this is how a support person learns that a client needs them.
 import type { Client } from "./api/accounts";
 import { DAY } from "./days";
-import { statusOf, type TrackedOccurrence } from "./status";
-import { toLocal } from "./zones";
+import { missedAt, statusOf, type TrackedOccurrence } from "./status";
+import { dayIn, toLocal } from "./zones";
 
 const RUNNING_OUT = 2 * DAY;
 
@@ -18,17 +18,30 @@ export type Concern =
 export type ClientFacts = {
   client: Client;
   today: TrackedOccurrence[];
+  yesterday?: TrackedOccurrence[];
   /** The zones that the client's coming events keep their times in. */
   eventZones: string[];
   /** Whether the support person's own phone still holds edits for this client. */
   hasUnsent: boolean;
 };
 
-/** What needs attention, gravest first. */
-export function concernsOf(
-  { client, today, eventZones, hasUnsent }: ClientFacts,
+/** What has become missed today. Late evening's events do so only after midnight. */
+export function missedToday(
+  { client, today, yesterday = [] }: ClientFacts,
   now: number
-): Concern[] {
+): TrackedOccurrence[] {
+  return [...yesterday, ...today].filter((occurrence) => {
+    const tz = client.tz ?? occurrence.details.startAt.tz;
+    return (
+      statusOf(occurrence, now) === "missed" &&
+      dayIn(missedAt(occurrence), tz) === dayIn(now, tz)
+    );
+  });
+}
+
+/** What needs attention, gravest first. */
+export function concernsOf(facts: ClientFacts, now: number): Concern[] {
+  const { client, eventZones, hasUnsent } = facts;
   const { phone, tz } = client;
   const runsOutAt =
     phone?.remindersRunOutAt ? Date.parse(phone.remindersRunOutAt) : Infinity;
@@ -41,7 +54,7 @@ export function concernsOf(
     remindersRanOut: runsOutAt <= now,
     remindersRunningOut:
       runsOutAt > now && runsOutAt - now < RUNNING_OUT && isHalfUsed,
-    missed: today.some((occurrence) => statusOf(occurrence, now) === "missed"),
+    missed: missedToday(facts, now).length > 0,
     otherZone:
       tz !== null &&
       eventZones.some((zone) => toLocal(now, zone) !== toLocal(now, tz)),

@@ -1,3 +1,4 @@
+import { difference, minBy } from "es-toolkit";
 import { DAY, MINUTE } from "./days";
 import { limits } from "./limits";
 import {
@@ -60,6 +61,10 @@ function isOpen(occurrence: Occurrence, done: Set<string>): boolean {
   return !occurrence.cancelled && !done.has(occurrenceKey(occurrence));
 }
 
+function byTime(a: PlannedReminder, b: PlannedReminder): number {
+  return a.at - b.at || (a.id < b.id ? -1 : 1);
+}
+
 function remindersBefore(
   { events, done, rung, now }: PlanInput,
   end: number
@@ -74,7 +79,7 @@ function remindersBefore(
       return { id, at: cameLate ? occurrence.startsAt : at, occurrence };
     })
     .filter(({ at }) => at > now && at < end)
-    .sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
+    .sort(byTime);
 }
 
 /** Looks only as far ahead as it takes to fill the plan. */
@@ -85,23 +90,26 @@ function comingReminders(input: PlanInput, reach = DAY): PlannedReminder[] {
     : comingReminders(input, Math.min(reach * 8, FURTHEST));
 }
 
+/** A snooze lapses when its occurrence is moved beyond it, since that rings by itself. */
+function snoozedReminders(input: PlanInput): PlannedReminder[] {
+  return input.snoozes.flatMap((snooze) => {
+    const occurrence = snooze.at > input.now && openOccurrence(input, snooze);
+    return occurrence && remindsAt(occurrence) < snooze.at ?
+        { id: snoozeId(snooze), at: snooze.at, occurrence }
+      : [];
+  });
+}
+
 export function planReminders(input: PlanInput): ReminderPlan {
-  const snoozed = input.snoozes
-    .flatMap((snooze) => {
-      const occurrence = snooze.at > input.now && openOccurrence(input, snooze);
-      return occurrence ?
-          { id: snoozeId(snooze), at: snooze.at, occurrence }
-        : [];
-    })
-    .slice(0, MOST_PENDING - 1);
-  const room = Math.min(MOST_OCCURRENCES, MOST_PENDING - 1 - snoozed.length);
+  const snoozed = snoozedReminders(input);
   const coming = comingReminders(input);
-  const planned = coming
+  const inWindow = coming
     .filter(({ occurrence }) => occurrence.startsAt < input.windowEnd)
-    .slice(0, room);
-  return {
-    reminders: [...snoozed, ...planned],
-    runsOutAt:
-      coming.find((reminder) => !planned.includes(reminder))?.at ?? null,
-  };
+    .slice(0, MOST_OCCURRENCES);
+  // One place is kept for the notice to open the app.
+  const reminders = [...snoozed, ...inWindow]
+    .sort(byTime)
+    .slice(0, MOST_PENDING - 1);
+  const leftOut = difference([...snoozed, ...coming], reminders);
+  return { reminders, runsOutAt: minBy(leftOut, ({ at }) => at)?.at ?? null };
 }

@@ -44,12 +44,16 @@ function endsAt({ startsAt, details }: Occurrence): number {
   return startsAt + (details.durationMin ?? USUAL_MINUTES) * MINUTE;
 }
 
+export function missedAt(occurrence: Occurrence): number {
+  return endsAt(occurrence) + WAITING_TIME;
+}
+
 export function statusOf(occurrence: TrackedOccurrence, now: number): Status {
   if (occurrence.done) return "done";
   if (occurrence.cancelled) return "cancelled";
   if (now < occurrence.startsAt) return "coming";
   if (now < endsAt(occurrence)) return "now";
-  return now < endsAt(occurrence) + WAITING_TIME ? "waiting" : "missed";
+  return now < missedAt(occurrence) ? "waiting" : "missed";
 }
 
 /** The time until the status next changes by itself, and what part of its bar that fills. */
@@ -62,7 +66,7 @@ export function timeLeft(
   const [left, whole] =
     now < startsAt ? [startsAt - now, SOON]
     : now < end ? [end - now, end - startsAt]
-    : [Math.max(0, end + WAITING_TIME - now), WAITING_TIME];
+    : [Math.max(0, missedAt(occurrence) - now), WAITING_TIME];
   return { left, share: Math.min(1, left / whole) };
 }
 
