@@ -1,6 +1,7 @@
 // Input rules, declared once for the app's forms and the server.
 import { z } from "zod";
 import { limits } from "./limits";
+import { inPlainDigits, visiblePart } from "./typing";
 import { isTimeZone } from "./zones";
 
 // PostgreSQL cannot store NUL or half of a surrogate pair.
@@ -16,7 +17,9 @@ export function text(max: number): z.ZodString {
 }
 
 export function requiredText(max: number): z.ZodString {
-  return text(max).min(1);
+  return text(max)
+    .overwrite((typed) => (visiblePart(typed) ? typed : ""))
+    .min(1);
 }
 
 export const id = z.guid().toLowerCase();
@@ -40,6 +43,7 @@ export const timeZone = z
 
 export const email = requiredText(limits.email)
   .normalize("NFKC")
+  .overwrite(visiblePart)
   .toLowerCase()
   .check(z.email({ pattern: z.regexes.unicodeEmail }));
 
@@ -55,12 +59,12 @@ export const newPassword = password.min(limits.password.min);
 export const displayName = requiredText(limits.displayName);
 
 export const phoneNumber = requiredText(limits.phoneNumber)
-  .normalize("NFKC")
+  .overwrite(inPlainDigits)
   .regex(/^\+?[ ().-]*(\d[ ().-]*){3,}$/);
 
 /** A single-use code, whatever its case, spaces and dashes. */
 export const code = text(64)
-  .normalize("NFKC")
+  .overwrite(inPlainDigits)
   .toUpperCase()
   .overwrite((typed) => typed.replace(/[\s-]/g, ""))
   .min(1);

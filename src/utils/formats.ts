@@ -21,14 +21,22 @@ export type Formats = {
   weekdays: number[];
 };
 
-/** Formats clock times as if they were UTC, so the device's own zone never takes part. */
+/**
+ * Formats clock times as if they were UTC, so the device's own zone never takes part.
+ * Dates are Gregorian in every locale, as the month grid and the chart's months are.
+ */
 export const formatsFor = memoize(
   ({ locale, uses24HourClock, firstWeekday }: Region): Formats => {
     function formatter(
       options: Intl.DateTimeFormatOptions
     ): (text: string) => string {
       const format = once(
-        () => new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" })
+        () =>
+          new Intl.DateTimeFormat(locale, {
+            ...options,
+            calendar: "gregory",
+            timeZone: "UTC",
+          })
       );
       return (text) => format().format(Date.parse(text));
     }

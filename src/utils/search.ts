@@ -1,7 +1,13 @@
 import { deburr } from "es-toolkit";
 
+/** Hebrew and Arabic vowel signs, which most people leave out, and each keyboard's apostrophe. */
+const optional = /[\u0591-\u05BD\u05C1\u05C2\u064B-\u065F]|['‘’]/g;
+
+// Ends in upper case, where Greek has one sigma for the middle and the end of a word.
 function fold(text: string): string {
-  return deburr(text.normalize("NFKD")).toLowerCase();
+  return deburr(text.normalize("NFKD").toLowerCase())
+    .replace(optional, "")
+    .toUpperCase();
 }
 
 /** Makes a search for the items that hold every typed word, whatever the case or accents. */

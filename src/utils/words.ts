@@ -15,7 +15,7 @@ export function asSentences(
   ...parts: (string | null | undefined | false)[]
 ): string {
   return compact(parts)
-    .map((part) => (/[.!?:]$/.test(part) ? part : `${part}.`))
+    .map((part) => (/[.!?:…。！？؟।]$/.test(part) ? part : `${part}.`))
     .join(" ");
 }
 

@@ -1,5 +1,6 @@
 import type { Answer, Run } from "@picture-steps/core/records";
 import { runStateAt } from "@picture-steps/core/runs";
+import { inPlainDigits } from "@picture-steps/core/typing";
 import { toLocal } from "@picture-steps/core/zones";
 import { groupBy } from "es-toolkit";
 import Papa from "papaparse";
@@ -16,11 +17,17 @@ const columns = [
   "answer",
 ] as const;
 
-/** A spreadsheet would take these for a formula, or turn them into a number or date. */
-const notKeptAsText = /^[=+\-@\t\r]|^[\d\s.,:/%$€£()eE+-]*\d[\s.%)]*$/;
+/** What a spreadsheet takes for a formula, a truth value or error, a number, a time or a date. */
+const notKeptAsText = [
+  /^[=+\-@]/,
+  /^(true|false|#n\/a|#\S+[!?])$/i,
+  /^(?=.*\d)[\d\s.,:/%$€£()e+-]+([ap]m?)?$/i,
+  /^(?=.*\d)[\d\s./-]*(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[\d\s.,/-]*$/i,
+];
 
 function asText(typed: string): string {
-  return notKeptAsText.test(typed) ? `'${typed}` : typed;
+  const plain = inPlainDigits(typed);
+  return notKeptAsText.some((kind) => kind.test(plain)) ? `'${typed}` : typed;
 }
 
 export type RunsReport = {
@@ -48,9 +55,10 @@ export function runsTable(
       t(`progress.${runStateAt(run, now)}`),
       run.lastStepIndex + 1,
     ];
-    const answers = resultsByRun[run.id]?.flatMap(
+    const answers = (resultsByRun[run.id] ?? []).flatMap(
       (result) => result.answers
-    ) ?? [{ prompt: "", value: "" }];
+    );
+    if (answers.length === 0) return [[...cells, "", ""]];
     return answers.map(({ prompt, value }) => [
       ...cells,
       asText(prompt),
