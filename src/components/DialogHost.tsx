@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space } from "@/constants/theme";
 import { useDialog, type Confirmation } from "@/context/overlays";
 import { useIsLandscape } from "@/hooks/layout";
@@ -11,6 +11,7 @@ import { asSentences } from "@/utils/words";
 import { usePalette } from "@/utils/use-palette";
 import { Emblem } from "./Badge";
 import { Button } from "./Button";
+import { Overlay } from "./Overlay";
 import { Heading, Text } from "./Text";
 
 type Props = Confirmation & { answer: (accepted: boolean) => void };
@@ -26,49 +27,45 @@ function Dialog({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
   const { shield } = useSteadyPress();
   useSpokenText(asSentences(title, message));
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={() => answer(false)}
-    >
-      <SafeAreaView style={{ flex: 1, backgroundColor: palette.backdrop }}>
-        <ScrollView contentContainerStyle={styles.middle}>
-          <View
-            style={[
-              styles.card,
-              { backgroundColor: palette.card, borderColor: palette.edge },
-              shield,
-            ]}
-          >
-            <Emblem icon={icon} tone={tone} size={useIsLandscape() ? 48 : 72} />
-            <Heading centered>{title}</Heading>
-            {message && (
-              <Text color="inkSoft" centered>
-                {message}
-              </Text>
-            )}
-            {accept && (
-              <Button
-                {...accept}
-                tone={tone === "red" ? "red" : "blue"}
-                onPress={() => answer(true)}
-              />
-            )}
+    <Overlay topmost label={title} onClose={() => answer(false)}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{ marginTop: top, marginBottom: bottom }}
+        contentContainerStyle={styles.middle}
+      >
+        <View
+          style={[
+            styles.card,
+            { backgroundColor: palette.card, borderColor: palette.edge },
+            shield,
+          ]}
+        >
+          <Emblem icon={icon} tone={tone} size={useIsLandscape() ? 48 : 72} />
+          <Heading centered>{title}</Heading>
+          {message && (
+            <Text color="inkSoft" centered>
+              {message}
+            </Text>
+          )}
+          {accept && (
             <Button
-              label={decline ?? t(accept ? "common.cancel" : "common.ok")}
-              icon={accept && "close"}
-              onPress={() => answer(false)}
+              {...accept}
+              tone={tone === "red" ? "red" : "blue"}
+              onPress={() => answer(true)}
             />
-          </View>
-        </ScrollView>
-      </SafeAreaView>
-    </Modal>
+          )}
+          <Button
+            label={decline ?? t(accept ? "common.cancel" : "common.ok")}
+            icon={accept && "close"}
+            onPress={() => answer(false)}
+          />
+        </View>
+      </ScrollView>
+    </Overlay>
   );
 }
 

@@ -1,20 +1,21 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   StyleSheet,
   useWindowDimensions,
   View,
 } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space } from "@/constants/theme";
+import { useBarTextGrowth } from "@/hooks/layout";
 import { usePalette } from "@/utils/use-palette";
 import { IconButton } from "./Button";
 import { Inline } from "./Layout";
+import { Overlay } from "./Overlay";
 import { Heading } from "./Text";
 
 type Props = PropsWithChildren<{
@@ -30,77 +31,74 @@ function Handle(): ReactNode {
   );
 }
 
-/** Open for as long as it is rendered. The Modal keeps focus and the back button inside it. */
+/** Open for as long as it is rendered. */
 export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const margin = Math.max(0, (useWindowDimensions().width - size.column) / 2);
+  const margin = Math.max(
+    insets.left,
+    insets.right,
+    (useWindowDimensions().width - size.column) / 2
+  );
   const heading = (
     <Inline style={styles.heading}>
-      <Heading style={styles.fill}>{title}</Heading>
+      <Heading maxFontSizeMultiplier={useBarTextGrowth()} style={styles.fill}>
+        {title}
+      </Heading>
       <IconButton label={t("common.close")} icon="close" onPress={onClose} />
     </Inline>
   );
+  // A reminder can open a run over this screen, and the sheet must not cover it.
+  if (!useIsFocused()) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView
-        style={{ flex: 1, backgroundColor: palette.backdrop }}
-      >
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={styles.fill}>
-            <Pressable
-              accessible={false}
-              tabIndex={-1}
-              style={styles.fill}
-              onPress={onClose}
-            />
-            <BottomSheet
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              enablePanDownToClose
-              enableContentPanningGesture={false}
-              enableDynamicSizing={!tall}
-              snapPoints={tall ? ["100%"] : undefined}
-              topInset={insets.top + space.xl}
-              handleComponent={Handle}
-              backgroundComponent={null}
-              style={[
-                styles.sheet,
-                { backgroundColor: palette.sheet, marginHorizontal: margin },
-              ]}
-              onClose={onClose}
-            >
-              {tall ?
-                <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
-                  {heading}
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={styles.fill}
+            onPress={onClose}
+          />
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableContentPanningGesture={false}
+            enableDynamicSizing={!tall}
+            snapPoints={tall ? ["100%"] : undefined}
+            topInset={insets.top + space.xl}
+            handleComponent={Handle}
+            backgroundComponent={null}
+            style={[
+              styles.sheet,
+              { backgroundColor: palette.sheet, marginHorizontal: margin },
+            ]}
+            onClose={onClose}
+          >
+            {tall ?
+              <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
+                {heading}
+                {children}
+              </View>
+            : <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                {heading}
+                <View
+                  style={[
+                    styles.content,
+                    { paddingBottom: insets.bottom + space.lg },
+                  ]}
+                >
                   {children}
                 </View>
-              : <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                  {heading}
-                  <View
-                    style={[
-                      styles.content,
-                      { paddingBottom: insets.bottom + space.lg },
-                    ]}
-                  >
-                    {children}
-                  </View>
-                </BottomSheetScrollView>
-              }
-            </BottomSheet>
-          </View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+              </BottomSheetScrollView>
+            }
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { clamp } from "es-toolkit";
 import { use } from "react";
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 export function useIsLandscape(): boolean {
@@ -8,10 +9,27 @@ export function useIsLandscape(): boolean {
   return width > height;
 }
 
-/** Whether a small screen or large text leaves too little room for things side by side. */
+/** Whether a small screen or large text leaves little room for things side by side. */
 export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < 350;
+}
+
+/** Whether text is so large for this screen that words need a line of their own. */
+export function useHasLargeText(): boolean {
+  const { width, height, fontScale } = useWindowDimensions();
+  return Math.min(width, height) / fontScale < 250;
+}
+
+/** How far text may grow in a bar that does not scroll, so that the content keeps its room. */
+export function useBarTextGrowth(): number {
+  return clamp(useWindowDimensions().width / 300, 1, 1.3);
+}
+
+/** Keeps clear of a notch or the system's buttons in landscape. */
+export function useSideInsets(): ViewStyle {
+  const { left, right } = useSafeAreaInsets();
+  return { paddingLeft: left, paddingRight: right };
 }
 
 /** The room to leave for the home bar, unless the tabs already cover it. */
