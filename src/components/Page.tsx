@@ -1,22 +1,47 @@
-import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import Animated, { type AnimatedRef } from "react-native-reanimated";
+import {
+  createContext,
+  useCallback,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedRef,
+  type AnimatedRef,
+} from "react-native-reanimated";
 import { size, space } from "@/constants/theme";
 
 export type PageRef = AnimatedRef<Animated.ScrollView>;
+
+/** Scrolls the page to a view inside it. */
+export const RevealContext = createContext<((view: View) => void) | null>(null);
 
 type Props = PropsWithChildren<{ centered?: boolean; ref?: PageRef }>;
 
 /** Scrolling content in a column of readable width. */
 export function Page({ centered, ref, children }: Props): ReactNode {
+  const ownRef: PageRef = useAnimatedRef();
+  const scroller = ref ?? ownRef;
+  const column = useRef<View>(null);
+  const reveal = useCallback(
+    (view: View) =>
+      column.current &&
+      view.measureLayout(column.current, (_x, y) =>
+        scroller.current?.scrollTo({ y: y - space.lg, animated: false })
+      ),
+    [scroller]
+  );
   return (
     <Animated.ScrollView
-      ref={ref}
+      ref={scroller}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.column, centered && styles.centered]}
+      contentContainerStyle={centered && styles.centered}
     >
-      {children}
+      <View ref={column} style={styles.column}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
     </Animated.ScrollView>
   );
 }

@@ -19,22 +19,23 @@ export function DateTimeField<T extends FieldValues>({
 }: Props<T>): ReactNode {
   const { DateTimeInput } = useServices();
   const formats = useFormats();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   // A field that is being cleared renders once more before it goes.
-  if (!field.value) return null;
+  if (!value) return null;
   const display =
-    mode === "date" ?
-      formats.shortDay(field.value)
-    : formats.clock(field.value);
+    mode === "date" ? formats.shortDay(value) : formats.clock(value);
   return (
     <View style={styles.field}>
-      <Field label={label} error={fieldState.error?.message}>
+      <Field ref={ref} label={label} error={fieldState.error?.message}>
         <DateTimeInput
           mode={mode}
           label={label}
-          value={field.value}
+          value={value}
           display={display}
-          onChange={field.onChange}
+          onChange={onChange}
         />
       </Field>
     </View>
