@@ -5,8 +5,7 @@ import {
 import type { ReactNode } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { Platform, StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { ResumeBar } from "@/components/run/ResumeBar";
 import { Text } from "@/components/Text";
@@ -15,7 +14,7 @@ import type { IconName } from "@/constants/icons";
 import { size, space } from "@/constants/theme";
 import { PinnedOwner } from "@/context/owner";
 import { useAccount } from "@/context/planner";
-import { useIsCramped, useIsLandscape } from "@/hooks/layout";
+import { useIsCramped, useIsLandscape, useSideInsets } from "@/hooks/layout";
 import { usePalette } from "@/utils/use-palette";
 import { UpcomingScreen } from "./calendar/UpcomingScreen";
 import { ClientsScreen } from "./clients/ClientsScreen";
@@ -35,6 +34,12 @@ const tabIcons: Record<keyof TabRoutes, IconName> = {
   Settings: "settings",
 };
 
+// VoiceOver knows a tab only as a button in a tab bar.
+const roles =
+  Platform.OS === "ios" ?
+    ({ bar: { accessibilityRole: "tabbar" }, tab: "button" } as const)
+  : ({ bar: { role: "tablist" }, tab: "tab" } as const);
+
 type TabButtonProps = {
   name: keyof TabRoutes;
   isOpen: boolean;
@@ -50,12 +55,15 @@ function TabButton({
 }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const { amberEdge } = usePalette();
+  const label = t(`tabs.${name}`);
   const color = isOpen ? "amberInk" : "inkSoft";
   return (
     <Touchable
-      role="tab"
-      aria-label={t(`tabs.${name}`)}
+      role={roles.tab}
+      aria-label={label}
       aria-selected={isOpen}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       style={[
         styles.tab,
         useIsLandscape() && styles.wideTab,
@@ -71,13 +79,13 @@ function TabButton({
         numberOfLines={1}
         style={isTight && styles.tight}
       >
-        {t(`tabs.${name}`)}
+        {label}
       </Text>
     </Touchable>
   );
 }
 
-function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const palette = usePalette();
   const { id, simpleView } = useAccount();
   const isTight = useIsCramped() && state.routes.length > 4;
@@ -86,17 +94,18 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
       <PinnedOwner ownerId={id}>
         <ResumeBar />
       </PinnedOwner>
-      <SafeAreaView
-        edges={["left", "right", "bottom"]}
-        style={
+      <View
+        style={[
+          useSideInsets(),
+          { paddingBottom: insets.bottom },
           !simpleView && [
             styles.bar,
             { backgroundColor: palette.bar, borderColor: palette.divider },
-          ]
-        }
+          ],
+        ]}
       >
         {!simpleView && (
-          <View role="tablist" style={styles.tabs}>
+          <View {...roles.bar} collapsable={false} style={styles.tabs}>
             {state.routes.map(({ key, name }, index) => (
               <TabButton
                 key={key}
@@ -108,7 +117,7 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
             ))}
           </View>
         )}
-      </SafeAreaView>
+      </View>
     </>
   );
 }

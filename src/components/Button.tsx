@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import type { IconName } from "@/constants/icons";
-import { radius, size, space, type ColorName } from "@/constants/theme";
+import { size, space, type ColorName } from "@/constants/theme";
 import { usePalette } from "@/utils/use-palette";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -115,6 +115,7 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: "100%",
     minHeight: size.button,
     flexDirection: "row",
     alignItems: "center",
@@ -122,14 +123,14 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
-    borderRadius: radius.pill,
+    // A pill for one line, which leaves the corners of a longer label room.
+    borderRadius: size.runnerButton / 2,
     borderWidth: 1.5,
   },
   iconLast: { flexDirection: "row-reverse" },
   large: { minHeight: size.runnerButton },
   small: {
     flexGrow: 1,
-    maxWidth: "100%",
     minHeight: size.target,
     paddingHorizontal: space.md,
     borderWidth: 1,

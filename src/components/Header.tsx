@@ -1,29 +1,47 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { IconName } from "@/constants/icons";
 import { size, space } from "@/constants/theme";
+import {
+  useBarTextGrowth,
+  useIsLandscape,
+  useSideInsets,
+} from "@/hooks/layout";
 import { usePalette } from "@/utils/use-palette";
 import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { Heading, Text } from "./Text";
 import { Touchable } from "./Touchable";
-
-/** The bar grows less than the content, so that large text leaves the content room. */
-const TEXT_GROWTH = 1.3;
 
 export type HeaderAction = {
   label: string;
   icon?: IconName;
+  /** For an action that must be easy to hit in a hurry. It makes the bar large too. */
+  large?: boolean;
   onPress: () => void;
 };
 
-function HeaderButton({ label, icon, onPress }: HeaderAction): ReactNode {
+function HeaderButton({
+  label,
+  icon,
+  large,
+  style,
+  onPress,
+}: HeaderAction & { style: ViewStyle }): ReactNode {
   return (
-    <Touchable aria-label={label} style={styles.button} onPress={onPress}>
-      {icon && (
-        <Icon name={icon} color="blueInk" size={icon === "call" ? 26 : 18} />
-      )}
-      <Text variant="label" color="blueInk" maxFontSizeMultiplier={TEXT_GROWTH}>
+    <Touchable
+      aria-label={label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      style={[styles.slot, styles.button, style]}
+      onPress={onPress}
+    >
+      {icon && <Icon name={icon} color="blueInk" size={large ? 26 : 18} />}
+      <Text
+        variant="label"
+        color="blueInk"
+        maxFontSizeMultiplier={useBarTextGrowth()}
+      >
         {label}
       </Text>
     </Touchable>
@@ -36,51 +54,64 @@ export type HeaderProps = {
   right?: HeaderAction | null;
 };
 
-export function Header({ title, left, right }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  left,
+  right,
+  large,
+}: HeaderProps & { large?: boolean }): ReactNode {
   const palette = usePalette();
+  const usualHeight = useIsLandscape() ? size.target : size.button;
+  const minHeight = large || right?.large ? size.runnerButton : usualHeight;
+  const counterweight = (left || right) && <View style={styles.slot} />;
   return (
-    <SafeAreaView
-      edges={["top", "left", "right"]}
+    <View
       style={[
         styles.bar,
-        { backgroundColor: palette.bar, borderColor: palette.divider },
+        useSideInsets(),
+        {
+          paddingTop: useSafeAreaInsets().top,
+          backgroundColor: palette.bar,
+          borderColor: palette.divider,
+        },
       ]}
     >
-      <View style={styles.side}>{left && <HeaderButton {...left} />}</View>
-      <Text
-        role="heading"
+      <View style={[styles.side, { minHeight }]}>
+        {left ?
+          <HeaderButton {...left} style={styles.first} />
+        : counterweight}
+      </View>
+      <Heading
         aria-level={1}
         variant="action"
         centered
         numberOfLines={2}
-        maxFontSizeMultiplier={TEXT_GROWTH}
+        maxFontSizeMultiplier={useBarTextGrowth()}
         style={styles.title}
       >
         {title}
-      </Text>
-      <View style={[styles.side, styles.right]}>
-        {right && <HeaderButton {...right} />}
+      </Heading>
+      <View style={[styles.side, styles.end]}>
+        {right ?
+          <HeaderButton {...right} style={styles.last} />
+        : counterweight}
       </View>
-    </SafeAreaView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", borderBottomWidth: 1 },
-  side: {
-    flexGrow: 1,
-    flexBasis: 96,
-    minHeight: size.runnerButton,
-    alignItems: "flex-start",
-  },
-  right: { alignItems: "flex-end" },
-  title: { flexShrink: 1 },
-  button: {
-    minWidth: size.runnerButton,
-    minHeight: size.runnerButton,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
-    paddingHorizontal: space.lg,
+  bar: { flexDirection: "row", borderBottomWidth: 1 },
+  side: { flexGrow: 1, flexDirection: "row" },
+  end: { justifyContent: "flex-end" },
+  title: { flexShrink: 1, alignSelf: "center" },
+  // Equal slots keep the title in the middle.
+  slot: { minWidth: 84 },
+  button: { flexDirection: "row", alignItems: "center", gap: 6 },
+  first: { paddingLeft: space.lg, paddingRight: space.sm },
+  last: {
+    justifyContent: "flex-end",
+    paddingLeft: space.sm,
+    paddingRight: space.lg,
   },
 });

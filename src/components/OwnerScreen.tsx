@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { StyleSheet, View } from "react-native";
 import { size, space } from "@/constants/theme";
 import { useOwner } from "@/context/owner";
 import { useAccount } from "@/context/planner";
 import { useServices } from "@/context/services";
 import { reportFailure } from "@/hooks/failures";
+import { useBarTextGrowth, useSideInsets } from "@/hooks/layout";
 import { usePalette } from "@/utils/use-palette";
 import type { HeaderAction } from "./Header";
 import { Icon } from "./Icon";
@@ -18,10 +18,10 @@ import { Touchable } from "./Touchable";
 function ClientBanner({ name }: { name: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const growth = useBarTextGrowth();
   return (
-    <SafeAreaView
-      edges={["left", "right"]}
-      style={{ backgroundColor: usePalette().amberWash }}
+    <View
+      style={[useSideInsets(), { backgroundColor: usePalette().amberWash }]}
     >
       <Touchable
         style={styles.banner}
@@ -30,12 +30,20 @@ function ClientBanner({ name }: { name: string }): ReactNode {
         }
       >
         <Icon name="person" color="amberInk" size={16} />
-        <Text variant="label" color="amberInk" style={styles.name}>
+        <Text
+          variant="label"
+          color="amberInk"
+          numberOfLines={2}
+          maxFontSizeMultiplier={growth}
+          style={styles.name}
+        >
           {t("clients.calendarOf", { name })}
         </Text>
-        <Text color="amberInk">{t("common.change")}</Text>
+        <Text color="amberInk" maxFontSizeMultiplier={growth}>
+          {t("common.change")}
+        </Text>
       </Touchable>
-    </SafeAreaView>
+    </View>
   );
 }
 
@@ -49,6 +57,7 @@ function useCallAction(): HeaderAction | null {
   return {
     label: t("simpleView.call"),
     icon: "call",
+    large: true,
     onPress: () => system.call(number).catch(reportFailure),
   };
 }

@@ -2,11 +2,15 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { IconName } from "@/constants/icons";
 import { size, space } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/layout";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { Column, Inline } from "./Layout";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
+
+/** A row waits this long before it shows a press, or it would flinch at every scroll. */
+const SCROLL_START = 60;
 
 export type RowProps = PropsWithChildren<
   Pick<TouchableProps, "onPress" | "role" | "aria-checked"> & {
@@ -41,38 +45,51 @@ export function Row({
   const chevron = press.onPress && !accessory && (
     <Icon name="open" color="inkSoft" size={18} />
   );
-  const content = (
-    <>
-      {lead}
-      {icon && (
-        <View style={styles.icon}>
-          <Icon name={icon} color="inkSoft" />
-        </View>
+  const start =
+    lead ||
+    (icon && (
+      <View style={styles.icon}>
+        <Icon name={icon} color="inkSoft" />
+      </View>
+    ));
+  const isStacked = useHasLargeText() && Boolean(start);
+  const words = (
+    <Column gap="xs" fill={!isStacked} style={!start && styles.unled}>
+      <Text
+        variant={large ? "heading" : "title"}
+        style={struck && styles.struck}
+      >
+        {title}
+      </Text>
+      {Boolean(detail || children) && (
+        <Inline wrap style={styles.details}>
+          {detail ?
+            <Text color="inkSoft">{detail}</Text>
+          : null}
+          {children}
+        </Inline>
       )}
-      <Column gap="xs" fill style={!lead && !icon && styles.unled}>
-        <Text
-          variant={large ? "heading" : "title"}
-          style={struck && styles.struck}
-        >
-          {title}
-        </Text>
-        {Boolean(detail || children) && (
-          <Inline wrap style={styles.details}>
-            {detail ?
-              <Text color="inkSoft">{detail}</Text>
-            : null}
-            {children}
-          </Inline>
-        )}
-      </Column>
-      {end ?? chevron}
-    </>
+    </Column>
   );
+  const content =
+    isStacked ?
+      <Column gap="xs" fill style={styles.stack}>
+        <Inline style={styles.ends}>
+          {start}
+          {end ?? chevron}
+        </Inline>
+        {words}
+      </Column>
+    : <>
+        {start}
+        {words}
+        {end ?? chevron}
+      </>;
   const style = [styles.main, !accessory && styles.alone];
   return (
     <Card padded={false} highlighted={highlighted} style={styles.card}>
       {press.onPress ?
-        <Touchable style={style} {...press}>
+        <Touchable unstable_pressDelay={SCROLL_START} style={style} {...press}>
           {content}
         </Touchable>
       : <View style={style}>{content}</View>}
@@ -93,6 +110,8 @@ const styles = StyleSheet.create({
   },
   alone: { paddingRight: space.lg },
   icon: { width: space.xxl, marginLeft: space.xs, alignItems: "center" },
+  stack: { paddingLeft: space.xs, paddingTop: space.xs },
+  ends: { justifyContent: "space-between" },
   unled: { paddingLeft: space.sm },
   details: { rowGap: space.xs },
   struck: { textDecorationLine: "line-through" },

@@ -2,15 +2,14 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
-import { useBottomInset } from "@/hooks/layout";
+import { useBottomInset, useSideInsets } from "@/hooks/layout";
 import { usePalette } from "@/utils/use-palette";
 import { Header, type HeaderProps } from "./Header";
 import { ToastHost } from "./ToastHost";
 
 export type ScreenProps = PropsWithChildren<
   HeaderProps & {
-    /** Holds toasts back, so that nothing moves. */
+    /** For a run: a large bar, and toasts held back so that nothing moves. */
     undisturbed?: boolean;
   }
 >;
@@ -29,6 +28,7 @@ export function Screen({
 }: ScreenProps & { banner?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const bottomInset = useBottomInset();
   const back = {
     label: t("common.back"),
     icon: "back",
@@ -37,17 +37,22 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, whose room is already left.
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, { backgroundColor: usePalette().page }]}
     >
-      <Header {...header} left={left === undefined ? back : left} />
+      <Header
+        {...header}
+        large={undisturbed}
+        left={left === undefined ? back : left}
+      />
       {banner}
-      <SafeAreaView
-        edges={["left", "right"]}
-        style={[styles.fill, { paddingBottom: useBottomInset() }]}
+      <View
+        style={[styles.fill, useSideInsets(), { paddingBottom: bottomInset }]}
       >
         <View style={styles.fill}>{children}</View>
         {!undisturbed && <FocusedToast />}
-      </SafeAreaView>
+      </View>
     </KeyboardAvoidingView>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
-import { radius, space } from "@/constants/theme";
+import { radius, size, space } from "@/constants/theme";
 import { reportFailure } from "@/hooks/failures";
 import { usePalette } from "@/utils/use-palette";
 import { Icon } from "./Icon";
@@ -21,6 +21,8 @@ export function SwipeToDelete({
   return (
     <Swipeable
       overshootRight={false}
+      // Nothing lies that way, so a slip must neither cancel a tap nor block the swipe back.
+      dragOffsetFromLeftEdge={size.column}
       dragOffsetFromRightEdge={space.xl}
       onSwipeableOpenStartDrag={() => setRevealed(true)}
       onSwipeableClose={() => setRevealed(false)}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
-import { typeScale, type ColorName } from "@/constants/theme";
+import { textGrowth, typeScale, type ColorName } from "@/constants/theme";
 import { usePalette } from "@/utils/use-palette";
 
 type Props = TextProps & {
@@ -19,6 +19,7 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
+      maxFontSizeMultiplier={textGrowth[variant]}
       style={[
         styles.text,
         typeScale[variant],

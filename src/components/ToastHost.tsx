@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { radius, size, space } from "@/constants/theme";
 import { overlays, useToast } from "@/context/overlays";
+import { useBarTextGrowth } from "@/hooks/layout";
 import { useAnnouncement } from "@/hooks/speech";
 import { usePalette } from "@/utils/use-palette";
 import { IconButton } from "./Button";
@@ -18,6 +19,7 @@ const TIME_TO_UNDO = 30 * SECOND;
 export function ToastHost(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const growth = useBarTextGrowth();
   const toast = useToast();
   useAnnouncement(toast?.message);
   useEffect(() => {
@@ -39,7 +41,11 @@ export function ToastHost(): ReactNode {
         role="status"
         style={[styles.toast, { backgroundColor: palette.ink }]}
       >
-        <Text color="page" style={styles.message}>
+        <Text
+          color="page"
+          maxFontSizeMultiplier={growth}
+          style={styles.message}
+        >
           {toast.message}
         </Text>
         {toast.undo && (
@@ -49,7 +55,7 @@ export function ToastHost(): ReactNode {
             onPress={undo}
           >
             <Icon name="undo" color="page" size={16} />
-            <Text variant="action" color="page">
+            <Text variant="action" color="page" maxFontSizeMultiplier={growth}>
               {t("common.undo")}
             </Text>
           </Touchable>

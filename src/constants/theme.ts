@@ -94,6 +94,18 @@ export const typeScale = {
   axis: { fontSize: 14, lineHeight: 18, fontWeight: "400" },
 } as const;
 
+/** How far each size follows the phone's text setting. Large type grows less, as the system's does. */
+export const textGrowth: Record<keyof typeof typeScale, number> = {
+  step: 1.5,
+  heading: 1.6,
+  action: 1.6,
+  title: 1.8,
+  body: 1.8,
+  label: 2,
+  detail: 2,
+  axis: 2,
+};
+
 export const washes = {
   amber: { fill: "amberWash", ink: "amberInk" },
   blue: { fill: "blueWash", ink: "blueInk" },

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { radius, size, space } from "@/constants/theme";
+import { size, space } from "@/constants/theme";
 import { usePalette } from "@/utils/use-palette";
 import { Icon } from "../Icon";
 import { Inline } from "../Layout";
@@ -52,7 +52,7 @@ export function Chips<T extends string | number>({
               <Text
                 variant="label"
                 color={isChosen ? "onAmber" : "ink"}
-                style={!isChosen && styles.unticked}
+                style={[styles.label, !isChosen && styles.unticked]}
               >
                 {label}
               </Text>
@@ -66,14 +66,16 @@ export function Chips<T extends string | number>({
 
 const styles = StyleSheet.create({
   chip: {
+    maxWidth: "100%",
     minHeight: size.target,
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
     paddingHorizontal: space.md,
-    borderRadius: radius.pill,
+    borderRadius: size.target / 2,
     borderWidth: 1,
   },
+  label: { flexShrink: 1 },
   // As wide as with its tick, so that choosing moves no chip.
   unticked: { marginHorizontal: 9 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { radius, size, space, typeScale } from "@/constants/theme";
+import { radius, size, space, textGrowth, typeScale } from "@/constants/theme";
 import { usePalette } from "@/utils/use-palette";
 
 export type InputProps = TextInputProps & {
@@ -22,6 +22,9 @@ export function Input({
       aria-label={label}
       aria-invalid={invalid}
       multiline={multiline}
+      // It grows with its text instead, so iOS scrolls the page to keep the caret in sight.
+      scrollEnabled={false}
+      maxFontSizeMultiplier={textGrowth.body}
       placeholderTextColor={palette.inkSoft}
       style={[
         styles.input,

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/layout";
 import { IconButton } from "../Button";
 import { Card } from "../Card";
 import { Column } from "../Layout";
@@ -29,7 +30,9 @@ export function OrderedCard({
   return (
     <Card padded={false}>
       <View style={styles.top}>
-        <View style={styles.heading}>{heading}</View>
+        <View style={[styles.heading, useHasLargeText() && styles.ownLine]}>
+          {heading}
+        </View>
         <IconButton
           label={t("form.moveUp", { name })}
           icon="up"
@@ -54,7 +57,13 @@ export function OrderedCard({
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: "row", alignItems: "center" },
+  top: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
   heading: { flex: 1, paddingLeft: space.md },
+  ownLine: { flexBasis: "100%", paddingTop: space.sm },
   body: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { radius, size, space } from "@/constants/theme";
 import { usePalette } from "@/utils/use-palette";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import type { Option } from "./Chips";
+
+const SEGMENT_WIDTH = 76;
 
 type Props<T> = {
   label: string;
@@ -20,6 +22,8 @@ export function Segments<T extends string>({
   onPress,
 }: Props<T>): ReactNode {
   const palette = usePalette();
+  // In points, since Yoga would take a percentage of the wrong box and wrap too soon.
+  const flexBasis = SEGMENT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View
       role="radiogroup"
@@ -38,6 +42,7 @@ export function Segments<T extends string>({
             aria-checked={isChosen}
             style={[
               styles.segment,
+              { flexBasis },
               isChosen && {
                 backgroundColor: palette.amber,
                 borderColor: palette.amberEdge,
@@ -65,7 +70,6 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
-    minWidth: "33%",
     minHeight: size.target,
     justifyContent: "center",
     paddingHorizontal: space.xs,

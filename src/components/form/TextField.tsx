@@ -32,8 +32,9 @@ const keyboards = {
     autoCapitalize: "characters",
     autoComplete: "one-time-code",
   },
-  number: { inputMode: "numeric" },
-  phone: { inputMode: "tel", autoComplete: "tel" },
+  // An iPhone's number pad has no key that closes it, unless one is asked for.
+  number: { inputMode: "numeric", enterKeyHint: "done" },
+  phone: { inputMode: "tel", autoComplete: "tel", enterKeyHint: "done" },
 } satisfies Record<string, TextInputProps>;
 
 export type Bound<T extends FieldValues> = {
