@@ -1,0 +1,141 @@
+import type { Locator, Page } from "@playwright/test";
+import * as make from "../../../dev/server/samples/records";
+import { expect, test } from "../support/fixtures";
+import {
+  answer,
+  button,
+  field,
+  fill,
+  radio,
+  row,
+  tap,
+  text,
+} from "../support/screen";
+import { at } from "../support/time";
+import { displays, emulateDisplays } from "./display";
+import { addExtremes } from "./extremes";
+
+const places = ["Step", "Question"].flatMap((kind) =>
+  [1, 2, 3].map((number) => `${kind} ${number} of 3`)
+);
+const answers = { "Question 1 of 3": "Yes", "Question 2 of 3": "Easy" };
+
+const onward = (page: Page) => button(page, /^(Next|Submit)$/);
+
+const reach = (page: Page, name: string) =>
+  page.getByRole("progressbar", { name }).waitFor();
+
+test("Next and Back never move, and turning the phone loses no place or answer", async ({
+  server,
+  openPhone,
+}) => {
+  const { page } = await openPhone((await addExtremes(server)).user);
+  const showOn = await emulateDisplays(page);
+  await tap(page, "Start");
+
+  const firstSeen = {};
+  for (const place of places) {
+    await reach(page, place);
+    if (answers[place]) await radio(page, answers[place]).click();
+    for (const [name, display] of Object.entries(displays)) {
+      await showOn(display);
+      await reach(page, place);
+      const boxes = () =>
+        Promise.all(
+          [button(page, "Back"), onward(page)].map((b) => b.boundingBox())
+        );
+      firstSeen[name] ??= await boxes();
+      await expect.poll(boxes, `${place}, ${name}`).toEqual(firstSeen[name]);
+    }
+    if (answers[place]) await expect(radio(page, answers[place])).toBeChecked();
+    await onward(page).click();
+  }
+  await expect(button(page, "Back to my day")).toBeVisible();
+});
+
+test("a run can be finished with Tab and Enter, and announces each change", async ({
+  server,
+  openPhone,
+}) => {
+  const { page } = await openPhone((await addExtremes(server)).user);
+  async function enter(control: Locator) {
+    // A trial only waits until the guard against double taps has lifted.
+    await control.click({ trial: true });
+    while (!(await control.evaluate((element) => element.matches(":focus"))))
+      await page.keyboard.press("Tab");
+    await page.keyboard.press("Enter");
+  }
+
+  await enter(button(page, "Start"));
+  for (const [index, place] of places.entries()) {
+    await expect(page.getByRole("status")).toHaveText(`${(index % 3) + 1} / 3`);
+    if (answers[place]) await enter(radio(page, answers[place]));
+    await enter(onward(page));
+  }
+  await expect(page.getByRole("status")).toContainText("You have finished");
+});
+
+test("turning the phone keeps a draft and its open sheet, and leaving asks first", async ({
+  server,
+  openPhone,
+}) => {
+  const { page, rotate } = await openPhone(await server.addAccount());
+  await tap(page, "Add event");
+  await fill(page, { Title: "Dentist" });
+  await tap(page, "Add a picture");
+  await fill(page, { "Search pictures": "tooth" });
+
+  await rotate();
+  await expect(button(page, "Close")).toBeInViewport();
+  await expect(field(page, "Search pictures")).toHaveValue("tooth");
+  await answer(page, "Close");
+  await tap(page, "Cancel");
+  await answer(page, "Keep editing");
+  await expect(field(page, "Title")).toHaveValue("Dentist");
+});
+
+for (const [reducedMotion, effect, transform, opacity] of [
+  ["no-preference", "shrinks", "matrix(0.95, 0, 0, 0.95, 0, 0)", "1"],
+  ["reduce", "only dims where motion is reduced", "none", "0.6"],
+] as const) {
+  test(`a pressed button ${effect}`, async ({ openPhone }) => {
+    const { page } = await openPhone(null, { reducedMotion });
+    const pressed = button(page, "Sign in");
+    await pressed.hover();
+    await page.mouse.down();
+    await expect(pressed).toHaveCSS("opacity", opacity);
+    await expect(pressed).toHaveCSS("transform", transform);
+  });
+}
+
+for (const [locale, time, date, firstWeekday] of [
+  ["en-US", /\b4:30\sPM/, /^\w+day, \w+ \d+$/, "Sun"],
+  ["en-GB", /16:30/, /^\w+day \d+ \w+$/, "Mon"],
+] as const) {
+  test(`the clock, dates and first weekday follow the locale ${locale}`, async ({
+    server,
+    openPhone,
+  }) => {
+    const alex = await server.addAccount();
+    await server.save(alex, [
+      make.event(alex, { title: "Tea", startAt: at("16:30") }),
+    ]);
+    const { page } = await openPhone(alex, { locale });
+    await expect(text(row(page, "Tea"), time)).toBeVisible();
+    await expect(text(page, date)).toBeVisible();
+
+    const weekdays = text(page, /^(Sun|Mon)$/);
+    await tap(page, "Days");
+    await expect(weekdays.first()).toHaveText(firstWeekday);
+    const column = await weekdays.first().boundingBox();
+    const cell = await button(page, new RegExp(`^${firstWeekday}`))
+      .first()
+      .boundingBox();
+    expect(cell!.x).toBeCloseTo(column!.x, 0);
+
+    await tap(page, "Back");
+    await tap(page, "Add event");
+    await radio(page, "Weekly").click();
+    await expect(weekdays.first()).toHaveText(firstWeekday);
+  });
+}
