@@ -53,7 +53,8 @@ export function scheduledStart(
   event: CalendarEvent,
   date: Day
 ): number | undefined {
-  return occurrenceOn({ ...event, changedDays: [] }, date)?.startsAt;
+  const version = event.earlier.find(({ until }) => date <= until);
+  return occurrenceOn(withoutHistory({ ...event, ...version }), date)?.startsAt;
 }
 
 export function occurrencesNear(
