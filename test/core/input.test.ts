@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import { searchIn } from "@/utils/search";
 import { typedNumber } from "@/utils/typed-number";
 
+const rules = { ...field };
 const accepts = (schema, value) => schema.safeParse(value).success;
 
 describe("required text", () => {
@@ -53,8 +54,8 @@ test.each([
     "abcdef00-0000-4000-8000-000000000000",
   ],
 ])("the %s %j is read as %j", (name, typed, read) => {
-  expect(field[name].parse(typed)).toBe(read);
-  expect(field[name].parse(read)).toBe(read);
+  expect(rules[name].parse(typed)).toBe(read);
+  expect(rules[name].parse(read)).toBe(read);
 });
 
 test.each([
@@ -85,7 +86,7 @@ test.each([
   ["futureDaysLimit", [7, 365], [6, 366, 7.5]],
 ])("the rule for %s draws its line", (name, good, bad) => {
   expect(
-    [...good, ...bad].filter((value) => accepts(field[name], value))
+    [...good, ...bad].filter((value) => accepts(rules[name], value))
   ).toEqual(good);
 });
 

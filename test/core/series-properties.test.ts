@@ -11,7 +11,7 @@ import {
   setDayCancelled,
 } from "@picture-steps/core/series";
 import { isEqual, pick, range, uniq } from "es-toolkit";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { Temporal } from "temporal-polyfill";
 import { expect, test } from "vitest";
 import {
