@@ -12,7 +12,7 @@ export function ReminderOpener(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ownerId = usePlanner().accountId;
-  useReminderTaps(async ({ title, occurrence, instructionId }) => {
+  useReminderTaps(async ({ title, occurrence, instructionId, snooze }) => {
     const name = instructionId ? "Runner" : "EventDetail";
     const params =
       instructionId ?
@@ -20,18 +20,20 @@ export function ReminderOpener(): ReactNode {
       : { ownerId, ...occurrence };
     const top = navigation.getState()?.routes.at(-1);
     if (isRunOpen()) {
-      const wantsToSwitch =
-        !isEqual(top?.params, params) &&
-        (await overlays.confirm({
-          icon: "reminder",
-          tone: "amber",
-          title,
-          message: t("reminders.duringRun"),
-          accept: { label: t("reminders.openNow"), icon: "start" },
-          decline: t("reminders.finishFirst"),
-        }));
-      if (!wantsToSwitch) return;
+      if (isEqual(top?.params, params)) return;
+      const wantsToSwitch = await overlays.confirm({
+        icon: "reminder",
+        tone: "amber",
+        title,
+        message: t("reminders.duringRun"),
+        accept: { label: t("reminders.openNow"), icon: "start" },
+        decline: t("reminders.finishFirst"),
+      });
+      // The tap has used the reminder up.
+      if (!wantsToSwitch) return snooze();
     }
+    // An open question was about another screen.
+    overlays.clear();
     const replacesTop = top?.name === "Runner" || top?.name === "EventDetail";
     navigation.dispatch(
       StackActions[replacesTop ? "replace" : "push"](name, params)

@@ -14,12 +14,17 @@ import {
 import { hasEvents } from "@/db/events";
 import { nearDayWord } from "@/utils/words";
 import { localKey } from "./keys";
-import { useLocalQuery, type Query } from "./local-query";
+import { useLocalQuery, type Query, type QueryOptions } from "./local-query";
 
-export function useAgenda(range: DayRange): Query<AgendaItem[]> {
+export function useAgenda(
+  range: DayRange,
+  options?: QueryOptions
+): Query<AgendaItem[]> {
   const owner = useOwner();
-  return useLocalQuery(localKey("agenda", owner.id, owner.tz, range), (db) =>
-    readAgenda(db, owner, range)
+  return useLocalQuery(
+    localKey("agenda", owner.id, owner.tz, range),
+    (db) => readAgenda(db, owner, range),
+    options
   );
 }
 

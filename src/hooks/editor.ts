@@ -1,3 +1,4 @@
+import type { RecordOf } from "@picture-steps/core/records";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { cloneDeep, isEqual, noop } from "es-toolkit";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
@@ -7,7 +8,6 @@ import { usePlanner } from "@/context/planner";
 import type { Db } from "@/db/database";
 import { readDraft, removeDraft, writeDraft } from "@/db/drafts";
 import { findRecord, type Editor } from "@/db/records";
-import type { RecordOf } from "@picture-steps/core/records";
 import { useAction } from "./actions";
 import { confirmLeaving } from "./confirmations";
 import { reportFailure } from "./failures";
@@ -116,6 +116,14 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
     return form.subscribe({ formState: { values: true }, callback: keepDraft });
   }, [form, database, kind, id, ownerId, base, pictureTarget]);
 
+  // One field's change can mend another's fault, as Once does for a missing weekday.
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
+  useEffect(() => {
+    if (!hasErrors) return;
+    const callback = (): void => void form.trigger();
+    return form.subscribe({ formState: { values: true }, callback });
+  }, [form, hasErrors]);
+
   const takeInterruptedPick = useEffectEvent(async (target: string) => {
     const originals = await planner.services.photos.interruptedPick();
     await addPhotos(originals, (pictureId) =>
@@ -133,7 +141,7 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
     then();
   }
 
-  usePreventRemove(isChanged, async ({ data }) => {
+  usePreventRemove(isChanged || pictureTarget !== null, async ({ data }) => {
     const mayLeave =
       isEqual(form.getValues(), settled.current) || (await confirmLeaving());
     if (mayLeave) await discard(() => navigation.dispatch(data.action));
@@ -152,13 +160,13 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
       });
       settled.current = values;
       setBase({ values, rev: saved?.rev });
-      then();
+      return then();
     })()
   );
 
   return {
     form,
-    hasErrors: Object.keys(form.formState.errors).length > 0,
+    hasErrors,
     save: save.run,
     discard,
     pictureTarget,

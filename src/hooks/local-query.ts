@@ -7,17 +7,19 @@ import type { Db } from "@/db/database";
 import { localKey, type LocalKey } from "./keys";
 
 export type Query<T> = UseQueryResult<T>;
+export type QueryOptions = { eager?: boolean };
 
-/** Reads from SQLite. A screen that is out of sight waits to refresh until it is back. */
+/** Reads from SQLite. A screen that is out of sight waits to refresh until it is back, unless it is `eager`. */
 export function useLocalQuery<T>(
   queryKey: LocalKey,
-  read: (db: Db) => Promise<T>
+  read: (db: Db) => Promise<T>,
+  { eager = false }: QueryOptions = {}
 ): Query<T> {
   const { database } = usePlanner();
   return useQuery({
     queryKey,
     queryFn: () => database.read(read),
-    subscribed: useIsFocused(),
+    subscribed: useIsFocused() || eager,
     // The last result stays up while the next loads, but never across calendars.
     placeholderData: (last, lastQuery) =>
       lastQuery?.queryKey[2] === queryKey[2] ? last : undefined,

@@ -3,9 +3,18 @@ import { useOwner } from "@/context/owner";
 import { usePlanner } from "@/context/planner";
 import { useServices } from "@/context/services";
 import type { CameraAccess } from "@/services/pictures";
-import { addPhoto } from "@/sync/local-pictures";
+import { addPhoto, UnreadablePhotoError } from "@/sync/local-pictures";
 import { cameraKey } from "./keys";
 import type { Query } from "./local-query";
+
+/** Opens the gallery. It fails only over a file that it cannot read. */
+export function usePickPhotos(): (most: number) => Promise<string[]> {
+  const { photos } = useServices();
+  return (most) =>
+    photos.pickPhotos(most).catch((cause: unknown) => {
+      throw new UnreadablePhotoError("The file could not be read", { cause });
+    });
+}
 
 /** Reports each photo's id as it is stored. One that fails stops no other, and is thrown at the end. */
 export function useAddPhotos(): (

@@ -12,33 +12,38 @@ export type TappedReminder = {
   title: string;
   occurrence: OccurrenceRef;
   instructionId?: string;
+  snooze: () => Promise<void>;
 };
 
 /** Snoozes a reminder when asked to, and reports the ones that are opened. */
 export function useReminderTaps(
-  onOpen: (tapped: TappedReminder) => void
+  onOpen: (tapped: TappedReminder) => Promise<void>
 ): void {
   const { accountId, services, database, reminders } = usePlanner();
   const respond = useEffectEvent(async ({ action, notice }: NoticeResponse) => {
     const { occurrence } = notice;
     if (!occurrence || notice.accountId !== accountId) return;
-    if (action === "snooze") {
+    const snooze = async (): Promise<void> => {
       await reminders.cancel(notice.id);
       await reminders.schedule(
         occurrence.eventId,
         services.system.now() + SNOOZE_TIME,
         occurrence.date
       );
+    };
+    if (action === "snooze") {
+      await snooze();
       return overlays.toast({ message: t("reminders.snoozed") });
     }
     const owner = { id: accountId, tz: services.system.region().tz };
     const found = await database.read((db) =>
       findAgendaItem(db, owner, occurrence)
     );
-    onOpen({
+    await onOpen({
       title: notice.title,
       occurrence,
       instructionId: found?.item.instruction?.id,
+      snooze,
     });
   });
   useEffect(

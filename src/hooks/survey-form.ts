@@ -32,8 +32,9 @@ const schema = z.object({
             .array(anyOption.extend({ text: options.element }))
             .refine(
               (all) =>
-                new Set(all.map(({ text }, index) => text || index)).size ===
-                all.length,
+                new Set(
+                  all.map(({ text }, index) => text.toLowerCase() || index)
+                ).size === all.length,
               {
                 error: () => t("surveyBuilder.sameOptions"),
               }

@@ -1,3 +1,4 @@
+import { upcomingDays } from "@picture-steps/core/planning-window";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -11,11 +12,43 @@ import { PictureSlot } from "@/components/pictures/PictureButton";
 import { PicturePicker } from "@/components/pictures/PicturePicker";
 import { Row } from "@/components/Row";
 import { size } from "@/constants/theme";
+import { useFormats } from "@/context/clock";
+import { overlays } from "@/context/overlays";
+import { useOwner, useToday } from "@/context/owner";
+import { useAccount, usePlanner } from "@/context/planner";
+import { findAgendaItem } from "@/db/agenda";
 import { useEditorStart, type EditorStart } from "@/hooks/editor";
-import { useEventEditor, type EventValues } from "@/hooks/event-form";
-import type { RouteProps } from "../routes";
+import { useEventEditor } from "@/hooks/event-form";
+import { firstDayOf, type EventValues } from "@/hooks/event-values";
+import type { RouteProps, Routes } from "../routes";
 
 type Props = RouteProps<"EventEditor">;
+
+/** Goes back after a save, and says where the event is if it will be out of sight there. */
+function useLeave(
+  navigation: Props["navigation"]
+): (saved: EventValues) => Promise<void> {
+  const { t } = useTranslation();
+  const { database } = usePlanner();
+  const owner = useOwner();
+  const formats = useFormats();
+  const week = upcomingDays(useToday(), useAccount().futureDaysLimit);
+  return async (saved) => {
+    const below = navigation.getState().routes.at(-2);
+    const isOverDetail = below?.name === "EventDetail";
+    const isStillShown =
+      isOverDetail &&
+      (await database.read((db) =>
+        findAgendaItem(db, owner, below.params as Routes["EventDetail"])
+      ));
+    navigation.pop(isOverDetail && !isStillShown ? 2 : 1);
+    const day = firstDayOf(saved);
+    if (!isStillShown && day > week.to)
+      overlays.toast({
+        message: t("eventEditor.savedFor", { day: formats.longDay(day) }),
+      });
+  };
+}
 
 function EventForm({
   start,
@@ -27,19 +60,13 @@ function EventForm({
   const { form, setPictureTarget } = editor;
   const { control } = form;
   const pictureId = useWatch({ control, name: "pictureId" });
-
-  // The day that Event Detail showed may be gone after the edit, so this goes back to the list.
-  function leave(): void {
-    navigation.pop(
-      navigation.getState().routes.at(-2)?.name === "EventDetail" ? 2 : 1
-    );
-  }
+  const leave = useLeave(navigation);
 
   return (
     <EditorScreen
       title={t(start.record ? "eventEditor.edit" : "eventEditor.new")}
       hasErrors={editor.hasErrors}
-      onSave={() => editor.save(leave)}
+      onSave={() => editor.save(() => leave(form.getValues()))}
     >
       <Page>
         {start.record && start.record.repeat.kind !== "none" && (

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { RecordVersion } from "@/components/calendar/RecordVersion";
-import { Card } from "@/components/Card";
 import { EmptyPage } from "@/components/EmptyState";
 import { Loaded } from "@/components/Loaded";
 import { Page } from "@/components/Page";
@@ -37,23 +36,21 @@ function Lost({ edit }: { edit: LostEdit }): ReactNode {
   return (
     <Section title={useCalendarName()}>
       <Text color="inkSoft">{t("problems.lost")}</Text>
-      <Card>
-        <RecordVersion label={t("problems.current")} record={edit.current} />
+      <RecordVersion label={t("problems.current")} record={edit.current}>
         <Button
           label={t("problems.keep")}
           icon="done"
           tone="blue"
           onPress={() => settle.run("current")}
         />
-      </Card>
-      <Card>
-        <RecordVersion label={t("problems.mine")} record={edit.lost} />
+      </RecordVersion>
+      <RecordVersion label={t("problems.mine")} record={edit.lost}>
         <Button
           label={t("problems.useMine")}
           icon="undo"
           onPress={() => settle.run("mine")}
         />
-      </Card>
+      </RecordVersion>
     </Section>
   );
 }
@@ -69,8 +66,7 @@ function Refused({ edit }: { edit: RefusedEdit }): ReactNode {
       <Text color="inkSoft">
         {t("problems.refused", { reason: edit.refusal })}
       </Text>
-      <Card>
-        <RecordVersion label={t("problems.mine")} record={edit.record} />
+      <RecordVersion label={t("problems.mine")} record={edit.record}>
         <Button
           label={t("common.retry")}
           icon="retry"
@@ -83,7 +79,7 @@ function Refused({ edit }: { edit: RefusedEdit }): ReactNode {
           tone="danger"
           onPress={() => settle.run("forget")}
         />
-      </Card>
+      </RecordVersion>
     </Section>
   );
 }

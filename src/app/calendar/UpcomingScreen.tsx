@@ -111,7 +111,9 @@ export function UpcomingScreen(): ReactNode {
   const { futureDaysLimit, simpleView } = useAccount();
   const week = upcomingDays(useToday(), futureDaysLimit);
   // From yesterday, because a late event may still be due after midnight.
-  const agenda = useAgenda({ ...week, from: addDays(week.from, -1) });
+  const days = { ...week, from: addDays(week.from, -1) };
+  // Whoever comes back from a run must not see or hear, even briefly, that it is still due.
+  const agenda = useAgenda(days, { eager: true });
   return (
     <OwnerScreen
       title={t(simpleView ? "time.today" : "tabs.Upcoming")}

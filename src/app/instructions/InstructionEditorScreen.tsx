@@ -18,6 +18,7 @@ import { useEditorStart, type EditorStart } from "@/hooks/editor";
 import {
   COVER,
   isBlankStep,
+  NEW_STEPS,
   useInstructionEditor,
   type InstructionValues,
 } from "@/hooks/instruction-form";
@@ -48,6 +49,8 @@ function InstructionForm({
     compute: (steps) => steps.every(isBlankStep),
   });
   const [isBrowsing, setBrowsing] = useState(false);
+  // Saving now would leave out the photos that are still on their way in.
+  const isAddingPhotos = editor.pictureTarget === NEW_STEPS;
 
   function leave(): void {
     if (isForEvent)
@@ -62,7 +65,11 @@ function InstructionForm({
   }
 
   function takeReadyMade(routine: InstructionValues): void {
-    reset({ ...routine, title: getValues("title") || routine.title });
+    reset({
+      ...routine,
+      title: getValues("title") || routine.title,
+      pictureId: getValues("pictureId") ?? routine.pictureId,
+    });
     setBrowsing(false);
   }
 
@@ -72,7 +79,7 @@ function InstructionForm({
         start.record ? "instructionEditor.edit" : "instructionEditor.new"
       )}
       hasErrors={editor.hasErrors}
-      onSave={() => editor.save(leave)}
+      onSave={isAddingPhotos ? undefined : () => editor.save(leave)}
     >
       <Page ref={page}>
         {isBlank && (
@@ -103,6 +110,7 @@ function InstructionForm({
           <Button
             label={t(survey ? "surveyBuilder.edit" : "surveyBuilder.add")}
             icon="survey"
+            disabled={isAddingPhotos}
             onPress={() =>
               editor.save(() =>
                 navigation.navigate("SurveyBuilder", { id, ownerId })

@@ -26,7 +26,10 @@ export function InstructionsScreen(): ReactNode {
               items={instructions}
               keyOf={({ id }) => id}
               render={(instruction) => (
-                <SwipeToDelete onDelete={() => remove(instruction)}>
+                <SwipeToDelete
+                  key={instruction.id}
+                  onDelete={() => remove(instruction)}
+                >
                   <InstructionRow
                     instruction={instruction}
                     onPress={() =>

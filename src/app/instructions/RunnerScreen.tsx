@@ -1,23 +1,54 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Gone } from "@/components/Gone";
 import { Loaded } from "@/components/Loaded";
 import { OwnerScreen } from "@/components/OwnerScreen";
 import { RunCaution } from "@/components/run/RunCaution";
 import { RunPlayer } from "@/components/run/RunPlayer";
+import type { AgendaItem } from "@/db/agenda";
 import type { RunStart } from "@/db/run-start";
+import { useAgendaItem } from "@/hooks/agenda";
 import { useRunStart } from "@/hooks/runs";
 import type { RouteProps } from "../routes";
 
-function Runner({ start }: { start: RunStart }): ReactNode {
+type WatchProps = { item: AgendaItem; onSettled: () => void };
+
+/** A sleeping phone rings, and is tapped, before it hears that the event is done, cancelled or deleted. */
+function SettledWatch({ item, onSettled }: WatchProps): ReactNode {
+  const { data, isStale } = useAgendaItem(item);
+  const isSettled =
+    !isStale &&
+    (!data ||
+      (data.item.done && !item.done) ||
+      (data.item.cancelled && !item.cancelled));
+  useEffect(() => {
+    if (isSettled) onSettled();
+  }, [isSettled, onSettled]);
+  return null;
+}
+
+type RunnerProps = { start: RunStart; reopen: () => void };
+
+function Runner({ start, reopen }: RunnerProps): ReactNode {
+  const { item } = start;
   const [caution, setCaution] = useState(start.caution);
-  return start.item && caution ?
+  // From the first Next on, nothing interrupts.
+  const [hasBegun, setBegun] = useState(false);
+  if (item && caution) {
+    return (
       <RunCaution
-        item={start.item}
+        item={item}
         caution={caution}
         onGoOn={() => setCaution(null)}
       />
-    : <RunPlayer start={start} />;
+    );
+  }
+  return (
+    <>
+      {item && !hasBegun && <SettledWatch item={item} onSettled={reopen} />}
+      <RunPlayer start={start} onNext={() => setBegun(true)} />
+    </>
+  );
 }
 
 export function RunnerScreen({
@@ -37,7 +68,15 @@ export function RunnerScreen({
       }}
     >
       <Loaded query={start}>
-        {(data) => (data ? <Runner start={data} /> : <Gone />)}
+        {(data) =>
+          data ?
+            <Runner
+              key={start.dataUpdatedAt}
+              start={data}
+              reopen={start.refetch}
+            />
+          : <Gone />
+        }
       </Loaded>
     </OwnerScreen>
   );

@@ -82,7 +82,9 @@ export const EventRow = memo(function EventRow({ item }: Props): ReactNode {
   );
   return isSimple || item.day < today ?
       row
-    : <SwipeToDelete onDelete={() => remove(item)}>{row}</SwipeToDelete>;
+    : <SwipeToDelete key={item.key} onDelete={() => remove(item)}>
+        {row}
+      </SwipeToDelete>;
 });
 
 const styles = StyleSheet.create({

@@ -2,8 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useOwner } from "@/context/owner";
 import { useServices } from "@/context/services";
-import type { EventValues } from "@/hooks/event-form";
+import type { EventValues } from "@/hooks/event-values";
 import type { Form } from "@/hooks/forms";
 import { useInstructions } from "@/hooks/instructions";
 import { Button, IconButton } from "../Button";
@@ -23,6 +24,7 @@ export function InstructionField({ form, createdId }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { system } = useServices();
+  const ownerId = useOwner().id;
   const { control, getValues, setValue } = form;
   const { data: instructions = [], isPending } = useInstructions();
   const [isChoosing, setChoosing] = useState(false);
@@ -72,6 +74,7 @@ export function InstructionField({ form, createdId }: Props): ReactNode {
             onPress={() =>
               navigation.navigate("InstructionEditor", {
                 id: system.newId(),
+                ownerId,
                 isForEvent: true,
               })
             }

@@ -5,7 +5,7 @@ import { z } from "zod";
 import { useOwner } from "@/context/owner";
 import type { AgendaItem } from "@/db/agenda";
 import { usePlanningWindow } from "@/hooks/agenda";
-import { plannedDay } from "@/hooks/event-form";
+import { plannedDay } from "@/hooks/event-values";
 import { useCheckedForm, useSubmit } from "@/hooks/forms";
 import { useOccurrenceActions } from "@/hooks/occurrence-actions";
 import { DateTimeField } from "../form/DateTimeField";

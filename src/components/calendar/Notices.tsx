@@ -41,7 +41,9 @@ function EndedLinkNotices(): ReactNode {
     await database.write((db) => forgetEndedLink(db, id));
     changed(["links"]);
   });
-  return useEndedLinks().map(({ id, displayName, unsentEdits }) => (
+  const links = useEndedLinks();
+  if (useSimpleView()) return null;
+  return links.map(({ id, displayName, unsentEdits }) => (
     <Banner
       key={id}
       icon="unlink"

@@ -1,13 +1,14 @@
 import type { CalendarEvent, RecordOf } from "@picture-steps/core/records";
 import { detailsInZone, hasEnded } from "@picture-steps/core/series";
 import { dayOf, timeOf, toInstant } from "@picture-steps/core/zones";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { size } from "@/constants/theme";
 import { useFormats, useMinute } from "@/context/clock";
 import { useOwner, useToday } from "@/context/owner";
 import type { EditableType } from "@/db/schema";
 import { repeatWords } from "@/utils/words";
+import { Card } from "../Card";
 import { Column, Inline } from "../Layout";
 import { Thumbnail } from "../pictures/Picture";
 import { Text } from "../Text";
@@ -91,17 +92,18 @@ function Content({ record }: { record: RecordOf<EditableType> }): ReactNode {
   );
 }
 
-/** One version of a record, with enough detail to choose between two. */
+/** One version of a record, with enough detail to choose between two. Children are its buttons. */
 export function RecordVersion({
   label,
   record,
-}: {
+  children,
+}: PropsWithChildren<{
   label: string;
   record: RecordOf<EditableType> | null;
-}): ReactNode {
+}>): ReactNode {
   const { t } = useTranslation();
   return (
-    <Column gap="sm">
+    <Card role="group" aria-label={label}>
       <Text variant="label" color="inkSoft">
         {label}
       </Text>
@@ -109,6 +111,7 @@ export function RecordVersion({
         <Text color="redInk">{t("problems.deleted")}</Text>
       )}
       {record && <Content record={record} />}
-    </Column>
+      {children}
+    </Card>
   );
 }

@@ -1,11 +1,12 @@
 import { addDays } from "@picture-steps/core/days";
 import { firstVisibleOn } from "@picture-steps/core/planning-window";
 import { reminderOffsets, repeatKinds } from "@picture-steps/core/records";
+import { toInstant } from "@picture-steps/core/zones";
 import { xor } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useFormats, usePhoneZone } from "@/context/clock";
+import { useFormats, usePhoneZone, useTimed } from "@/context/clock";
 import { useOwner, useToday } from "@/context/owner";
 import type { EventEditor } from "@/hooks/event-form";
 import { zoneWords } from "@/utils/words";
@@ -60,10 +61,12 @@ export function ScheduleFields({
   const formats = useFormats();
   const today = useToday();
   const { control, setValue } = form;
-  const [date, repeat, endDate, offset] = useWatch({
+  const [date, time, repeat, endDate, offset] = useWatch({
     control,
-    name: ["date", "repeat", "endDate", "reminderOffsetMin"],
+    name: ["date", "time", "repeat", "endDate", "reminderOffsetMin"],
   });
+  const startsAt = toInstant(`${date}T${time}`, useOwner().tz);
+  const hasPassed = useTimed((now) => startsAt <= now);
   const weekdays = useController({ control, name: "weekdays" });
   return (
     <>
@@ -81,6 +84,13 @@ export function ScheduleFields({
           label={t("eventEditor.time")}
         />
       </Inline>
+      {repeat === "none" && date === today && hasPassed && (
+        <Banner
+          icon="remindersOff"
+          tone="amber"
+          message={t("eventEditor.timeHasPassed")}
+        />
+      )}
       <ClientNotes date={date} />
       <Field label={t("eventEditor.repeat")}>
         <Segments

@@ -7,7 +7,7 @@ import { space } from "@/constants/theme";
 import { useServices } from "@/context/services";
 import { useAction } from "@/hooks/actions";
 import { confirmRemoval } from "@/hooks/confirmations";
-import { type RecordEditor } from "@/hooks/editor";
+import type { RecordEditor } from "@/hooks/editor";
 import {
   blankStep,
   COVER,
@@ -15,7 +15,7 @@ import {
   NEW_STEPS,
   type InstructionValues,
 } from "@/hooks/instruction-form";
-import { useAddPhotos } from "@/hooks/photos";
+import { useAddPhotos, usePickPhotos } from "@/hooks/photos";
 import { Banner, Failure } from "../Banner";
 import { Button } from "../Button";
 import type { PageRef } from "../Page";
@@ -27,7 +27,8 @@ type Props = { editor: RecordEditor<InstructionValues>; page: PageRef };
 
 export function StepList({ editor, page }: Props): ReactNode {
   const { t } = useTranslation();
-  const { photos, system } = useServices();
+  const { system } = useServices();
+  const pickPhotos = usePickPhotos();
   const addPhotos = useAddPhotos();
   const { form, pictureTarget, setPictureTarget } = editor;
   const { control, getValues, setValue, formState } = form;
@@ -52,8 +53,7 @@ export function StepList({ editor, page }: Props): ReactNode {
   const addFromPhotos = useAction(async () => {
     setPictureTarget(NEW_STEPS);
     try {
-      const originals = await photos.pickPhotos(room);
-      await addPhotos(originals.slice(0, room), (id) =>
+      await addPhotos(await pickPhotos(room), (id) =>
         editor.placePicture(NEW_STEPS, id)
       );
     } finally {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useServices } from "@/context/services";
 import { useAction } from "@/hooks/actions";
-import { useAddPhotos, useCameraAccess } from "@/hooks/photos";
+import { useAddPhotos, useCameraAccess, usePickPhotos } from "@/hooks/photos";
 import { Banner, Failure } from "../Banner";
 import { Button } from "../Button";
 import { Inline } from "../Layout";
@@ -24,12 +24,13 @@ export function PicturePicker({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { photos, system } = useServices();
+  const pickPhotos = usePickPhotos();
   const addPhotos = useAddPhotos();
   const camera = useCameraAccess();
   const pick = useAction(async (source: "camera" | "gallery") => {
     const originals = await (source === "camera" ?
       photos.takePhoto()
-    : photos.pickPhotos(1));
+    : pickPhotos(1));
     void camera.refetch();
     await addPhotos(originals, onPick);
   }, "inline");

@@ -1,7 +1,7 @@
-import { addDays } from "@picture-steps/core/days";
+import { addDays, SECOND } from "@picture-steps/core/days";
 import { dueOrNext } from "@picture-steps/core/status";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { radius, space } from "@/constants/theme";
@@ -17,10 +17,13 @@ import { Button } from "../Button";
 import { StatusBadge } from "../calendar/StatusBadge";
 import { Icon } from "../Icon";
 import { Column } from "../Layout";
+import { Page } from "../Page";
 import { Thumbnail } from "../pictures/Picture";
 import { Row } from "../Row";
 import { Stage } from "../Stage";
 import { Heading, Text } from "../Text";
+
+const TICK_SHOWN_FOR = 1.5 * SECOND;
 
 function useGoHome(): () => void {
   const navigation = useNavigation();
@@ -34,6 +37,37 @@ function useGoHome(): () => void {
       navigation.dispatch(StackActions.popTo("Tabs", { screen: "Upcoming" }));
     else navigation.goBack();
   };
+}
+
+function Reward({ message }: { message: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column style={styles.reward}>
+      <View style={[styles.disc, { backgroundColor: usePalette().green }]}>
+        <Icon name="done" color="onGreen" size={72} />
+      </View>
+      <Heading variant="step">{t("run.done")}</Heading>
+      <Text variant="body" color="inkSoft" centered role="status">
+        {message}
+      </Text>
+    </Column>
+  );
+}
+
+/** Leads from Submit to Upcoming. Its moment on screen also keeps a second tap off the tabs. */
+export function SurveySent(): ReactNode {
+  const { t } = useTranslation();
+  const goHome = useEffectEvent(useGoHome());
+  useEffect(() => {
+    const timer = setTimeout(() => goHome(), TICK_SHOWN_FOR);
+    return () => clearTimeout(timer);
+  }, []);
+  useReadAloud(t("run.done"));
+  return (
+    <Page centered>
+      <Reward message={t("survey.thanks")} />
+    </Page>
+  );
 }
 
 export function RunDone({ title }: { title: string }): ReactNode {
@@ -60,17 +94,7 @@ export function RunDone({ title }: { title: string }): ReactNode {
   return (
     <Stage
       style={shield}
-      lead={
-        <Column style={styles.reward}>
-          <View style={[styles.disc, { backgroundColor: usePalette().green }]}>
-            <Icon name="done" color="onGreen" size={72} />
-          </View>
-          <Heading variant="step">{t("run.done")}</Heading>
-          <Text variant="body" color="inkSoft" centered role="status">
-            {message}
-          </Text>
-        </Column>
-      }
+      lead={<Reward message={message} />}
       footer={
         <Button
           large

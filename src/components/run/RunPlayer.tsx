@@ -20,7 +20,7 @@ import { Picture } from "../pictures/Picture";
 import { Stage } from "../Stage";
 import { Text } from "../Text";
 import { AnswerInput } from "./AnswerInput";
-import { RunDone } from "./RunDone";
+import { RunDone, SurveySent } from "./RunDone";
 import { StepTimer } from "./StepTimer";
 
 /** Beyond this many, pieces get too small to tell apart. */
@@ -52,11 +52,14 @@ function Position({ number, count, label }: PositionProps): ReactNode {
   );
 }
 
+type Props = { start: RunStart; onNext: () => void };
+
 /** Leads through the steps, then the survey, then says that it is done. */
-export function RunPlayer({ start }: { start: RunStart }): ReactNode {
+export function RunPlayer({ start, onNext }: Props): ReactNode {
   const { t } = useTranslation();
   const { steps, questions } = start;
   const run = useOpenRun(start);
+  const { isClient } = useOwner();
   const { steady, shield } = useSteadyPress();
   const [refusedAt, setRefusedAt] = useState<number | null>(null);
 
@@ -89,7 +92,16 @@ export function RunPlayer({ start }: { start: RunStart }): ReactNode {
     asSentences(where, text)
   );
 
-  if (run.isFinished) return <RunDone title={start.title} />;
+  if (run.isFinished) {
+    return question && !isClient ?
+        <SurveySent />
+      : <RunDone title={start.title} />;
+  }
+
+  function goOn(): void {
+    onNext();
+    run.next();
+  }
 
   const words = (
     <Text variant={text.length > LONG_TEXT ? "heading" : "step"} centered>
@@ -138,7 +150,7 @@ export function RunPlayer({ start }: { start: RunStart }): ReactNode {
               : "blue"
             }
             style={styles.next}
-            onPress={fault ? () => setRefusedAt(position) : steady(run.next)}
+            onPress={fault ? () => setRefusedAt(position) : steady(goOn)}
           />
         </View>
       }

@@ -69,6 +69,8 @@ export const calendar = {
       "Changes apply to all coming days. Past days stay as they were.",
     beyondRange: "Beyond your planning range",
     dayHasPassed: "That day has passed.",
+    timeHasPassed: "That time has passed, so there will be no reminder.",
+    savedFor: "Saved for {{day}}.",
     noWeekday: "Choose at least one day.",
     endsBeforeStart: "The last day is before the first.",
     clientZone: "Times are on {{name}}’s clock ({{zone}}).",
@@ -97,7 +99,8 @@ export const calendar = {
     off: "Reminders are off",
     offset_zero: "At the start",
     offset_other: "{{count}} minutes before",
-    duringRun: "You are in the middle of other steps. Your place is kept.",
+    duringRun:
+      "You are in the middle of other steps. If you finish them first, you will be reminded again in 5 minutes.",
     openNow: "Open it now",
     finishFirst: "Finish this first",
   },

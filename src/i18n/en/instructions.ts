@@ -91,6 +91,7 @@ export const instructions = {
     yesOrNo: "Yes or no?",
     yourAnswer: "Your answer (optional)",
     submit: "Submit",
+    thanks: "Thank you.",
     unanswered: "Choose an answer first.",
     tooLong: "Use {{count}} characters or fewer.",
     results: "Survey results",
