@@ -141,6 +141,14 @@ export async function startPhone(
 
     goOnline: () => context.setOffline(false),
 
+    /** A moment without a network, after which the app asks the server for news. */
+    async reconnect() {
+      for (const offline of [true, false]) {
+        await context.setOffline(offline);
+        await page.waitForFunction(`navigator.onLine === ${!offline}`);
+      }
+    },
+
     async close() {
       await context.unrouteAll({ behavior: "ignoreErrors" });
       await context.close();
