@@ -43,7 +43,7 @@ export type ReminderPlan = {
   runsOutAt: number | null;
 };
 
-export function snoozeId(occurrence: OccurrenceRef): string {
+function snoozeId(occurrence: OccurrenceRef): string {
   return `${occurrenceKey(occurrence)}/snooze`;
 }
 
