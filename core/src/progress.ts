@@ -42,7 +42,7 @@ export function rangeOf(bars: DayRange[]): DayRange {
   return { from: bars[0].from, to: bars[bars.length - 1].to };
 }
 
-export function routineIdOf({ details, eventId }: Occurrence): string {
+function routineIdOf({ details, eventId }: Occurrence): string {
   return details.instructionId ?? eventId;
 }
 
