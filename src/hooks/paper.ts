@@ -1,4 +1,9 @@
-import { eachDay, SECOND, type DayRange } from "@picture-steps/core/days";
+import {
+  eachDay,
+  SECOND,
+  weekdayOf,
+  type DayRange,
+} from "@picture-steps/core/days";
 import type { Instruction } from "@picture-steps/core/records";
 import { compact, uniq } from "es-toolkit";
 import { useFormats } from "@/context/clock";
@@ -44,7 +49,8 @@ export function usePaper(): Paper {
       const items = await database.read((db) => readAgenda(db, owner, range));
       const pictures = await printablePictures(items);
       const days = eachDay(range).map((day) => ({
-        name: formats.longDay(day),
+        name: formats.weekday(weekdayOf(day)),
+        date: formats.dayOfMonth(day),
         tiles: items
           .filter((item) => item.day === day)
           .map((item) => ({

@@ -1,5 +1,5 @@
 import { weekdayOf } from "@picture-steps/core/days";
-import type { Period, Progress } from "@picture-steps/core/progress";
+import type { Period, Progress, Tally } from "@picture-steps/core/progress";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -14,10 +14,32 @@ const HEIGHT = 120;
 
 type Props = { period: Period; bars: Progress["bars"] };
 
-/** Each bar's outline is what was planned, and its fill what was done. */
+/** The outline is what was planned, and the fill what was done. */
+function Bar({ planned, done }: Tally): ReactNode {
+  const { well, edge, divider, green } = usePalette();
+  return (
+    <>
+      <View
+        style={[
+          styles.planned,
+          { backgroundColor: well, borderColor: planned > 0 ? edge : divider },
+        ]}
+      />
+      <View
+        style={[
+          styles.done,
+          {
+            backgroundColor: green,
+            height: `${(done / (planned || 1)) * 100}%`,
+          },
+        ]}
+      />
+    </>
+  );
+}
+
 export function DoneChart({ period, bars }: Props): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
   const formats = useFormats();
   const [width, setWidth] = useState(0);
   const slot = width / bars.length;
@@ -28,18 +50,6 @@ export function DoneChart({ period, bars }: Props): ReactNode {
     year: formats.monthInitial,
   }[period];
   const nameOf = period === "year" ? formats.month : formats.shortDay;
-  const stacks = bars.map(({ planned, done }) => ({
-    stacks: [
-      { value: done, color: palette.green },
-      {
-        value: planned - done,
-        color: palette.well,
-        innerBarComponent: () => (
-          <View style={[styles.outline, { borderColor: palette.edge }]} />
-        ),
-      },
-    ].filter(({ value }, index) => index === 0 || value > 0),
-  }));
   return (
     <View
       accessible
@@ -52,12 +62,13 @@ export function DoneChart({ period, bars }: Props): ReactNode {
       style={styles.still}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View style={[styles.plot, { borderColor: palette.divider }]}>
+      <View style={styles.plot}>
         {width > 0 && (
           <BarChart
-            stackData={stacks}
-            stackBorderTopLeftRadius={radius.cell}
-            stackBorderTopRightRadius={radius.cell}
+            data={bars.map(({ planned }) => ({ value: planned }))}
+            barInnerComponent={(_, index = 0) => <Bar {...bars[index]} />}
+            minHeight={2}
+            frontColor="transparent"
             height={HEIGHT}
             width={width}
             maxValue={Math.max(1, ...bars.map(({ planned }) => planned))}
@@ -65,7 +76,6 @@ export function DoneChart({ period, bars }: Props): ReactNode {
             spacing={slot - barWidth}
             initialSpacing={(slot - barWidth) / 2}
             endSpacing={0}
-
             yAxisLabelWidth={0}
             yAxisThickness={0}
             xAxisThickness={0}
@@ -96,13 +106,13 @@ export function DoneChart({ period, bars }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   still: { pointerEvents: "none" },
-  plot: { height: HEIGHT + 1, overflow: "hidden", borderBottomWidth: 1 },
-  outline: {
-    flex: 1,
-    borderTopLeftRadius: radius.cell,
-    borderTopRightRadius: radius.cell,
-    borderWidth: 1,
-    borderBottomWidth: 0,
+  plot: { height: HEIGHT, overflow: "hidden" },
+  planned: { flex: 1, borderRadius: radius.cell, borderWidth: 1 },
+  done: {
+    position: "absolute",
+    bottom: 0,
+    width: "100%",
+    borderRadius: radius.cell,
   },
   axis: { flexDirection: "row", paddingTop: space.xs },
   label: { flex: 1 },
