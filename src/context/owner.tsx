@@ -1,5 +1,6 @@
 import type { Account } from "@picture-steps/core/api/accounts";
 import type { Day } from "@picture-steps/core/days";
+import { useNavigation } from "@react-navigation/native";
 import { noop } from "es-toolkit";
 import {
   createContext,
@@ -34,8 +35,14 @@ export function ChosenClientProvider({
   );
 }
 
-export function useChooseClient(): (clientId: string | null) => void {
-  return use(ChooseContext);
+/** Null opens the support person's own calendar. */
+export function useOpenCalendar(): (clientId: string | null) => void {
+  const choose = use(ChooseContext);
+  const navigation = useNavigation();
+  return (clientId) => {
+    choose(clientId);
+    navigation.navigate("Tabs", { screen: "Upcoming" }, { pop: true });
+  };
 }
 
 /** The signed-in account itself while no client is chosen. */

@@ -1,7 +1,4 @@
-import type { Client } from "@picture-steps/core/api/accounts";
-import type { ClientFacts } from "@picture-steps/core/attention";
-import { toIso, type Day, type DayRange } from "@picture-steps/core/days";
-import { occurrenceKey, occurrencesIn } from "@picture-steps/core/occurrences";
+import { toIso, type DayRange } from "@picture-steps/core/days";
 import { spanOf } from "@picture-steps/core/planning-window";
 import {
   progressOf,
@@ -9,14 +6,12 @@ import {
   type Progress,
   type Tally,
 } from "@picture-steps/core/progress";
-import { hasEnded, repeats } from "@picture-steps/core/series";
 import { and, count, gte, lt } from "drizzle-orm";
 import { uniq } from "es-toolkit";
 import type { CalendarView } from "./agenda";
 import type { Db } from "./database";
 import { listEvents } from "./events";
 import { summariseInstructions } from "./instructions";
-import { countUnsent } from "./outbox";
 import { readDoneKeys } from "./outcomes";
 import { isLive } from "./records";
 import { runs } from "./schema";
@@ -83,30 +78,5 @@ export async function readProgress(
   return {
     ...progress,
     routines: routines.sort((a, b) => b.done - a.done || b.planned - a.planned),
-  };
-}
-
-export type ClientDay = Omit<ClientFacts, "client">;
-
-export async function readClientDay(
-  db: Db,
-  { id }: Client,
-  tz: string,
-  day: Day
-): Promise<ClientDay> {
-  const range = { from: day, to: day };
-  const span = spanOf(range, tz);
-  const events = await listEvents(db, id, day, day);
-  const done = await readDoneKeys(db, id, events, range);
-  const coming = events.filter((event) =>
-    repeats(event) ? !hasEnded(event, span.start) : event.startAt.local >= day
-  );
-  return {
-    today: occurrencesIn(events, span).map((occurrence) => ({
-      ...occurrence,
-      done: done.has(occurrenceKey(occurrence)),
-    })),
-    eventZones: uniq(coming.map(({ startAt }) => startAt.tz)),
-    hasUnsent: (await countUnsent(db, id)) > 0,
   };
 }

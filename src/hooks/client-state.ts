@@ -1,15 +1,21 @@
 import type { Client } from "@picture-steps/core/api/accounts";
 import { concernsOf, type Concern } from "@picture-steps/core/attention";
+import { DAY } from "@picture-steps/core/days";
 import { statusOf } from "@picture-steps/core/status";
+import { dayIn } from "@picture-steps/core/zones";
+import { sortBy } from "es-toolkit";
 import type { IconName } from "@/constants/icons";
 import type { Wash } from "@/constants/theme";
-import { useDayIn, useMinute, usePhoneZone } from "@/context/clock";
-import { readClientDay } from "@/db/progress";
+import { useFormats, useMinute, usePhoneZone } from "@/context/clock";
+import { usePlanner } from "@/context/planner";
+import { readClientDays, type ClientDays } from "@/db/clients";
 import { t } from "@/i18n/i18n";
+import type { Formats } from "@/utils/formats";
 import { zoneWords } from "@/utils/words";
 import { localKey } from "./keys";
-import { useLocalQuery } from "./local-query";
+import { useLocalQuery, type Query } from "./local-query";
 
+/** Gravest first. */
 const concernIcons: Record<Concern | "fine", IconName> = {
   signedOut: "signOut",
   remindersOff: "remindersOff",
@@ -21,48 +27,87 @@ const concernIcons: Record<Concern | "fine", IconName> = {
   fine: "done",
 };
 
+/** A client's day so far and what needs attention, in words. */
 export type ClientState = {
-  daySoFar?: string;
+  client: Client;
+  gravest: Concern | "fine";
+  daySoFar: string;
   notes: { icon: IconName; tone: Wash; label: string; advice: string }[];
 };
 
-/** A client's day so far and what needs attention, in words. */
-export function useClientState(client: Client): ClientState {
-  const phoneZone = usePhoneZone();
-  const tz = client.tz ?? phoneZone;
-  const day = useDayIn(tz);
-  const now = useMinute();
-  const { data } = useLocalQuery(
-    localKey("clientDay", client.id, tz, day),
-    (db) => readClientDay(db, client, tz, day)
+function stateOf(
+  client: Client,
+  { tz, day, occurrences, ...facts }: ClientDays,
+  now: number,
+  formats: Formats
+): ClientState {
+  const planned = occurrences.filter(
+    ({ startsAt, cancelled, done }) =>
+      dayIn(startsAt, tz) === day && (done || !cancelled)
   );
-  if (!data) return { notes: [] };
-  const planned = data.today.filter(
-    ({ cancelled, done }) => done || !cancelled
-  ).length;
-  const done = data.today.filter((occurrence) => occurrence.done).length;
-  const missed = data.today.filter(
-    (occurrence) => statusOf(occurrence, now) === "missed"
-  );
-  const facts = {
+  // Last night's tablets count as missed only after midnight, and matter in the morning.
+  const recent = occurrences.filter(({ startsAt }) => startsAt > now - DAY);
+  const missed = recent
+    .filter((occurrence) => statusOf(occurrence, now) === "missed")
+    .map(({ details, startsAt }) => ({
+      title: details.title,
+      time: formats.time(startsAt, tz),
+      context: dayIn(startsAt, tz) < day ? "yesterday" : undefined,
+    }));
+  const words = {
+    ...missed.at(0),
     name: client.displayName,
     zone: zoneWords(tz),
-    number: missed.length,
-    titles: missed.map(({ details }) => details.title).join(", "),
+    count: missed.length,
+    list: missed.map((each) => t("concerns.missed.line", each)).join("\n"),
   };
-  const concerns = concernsOf({ client, ...data }, now);
+  const [gravest = "fine", ...others]: (Concern | "fine")[] = concernsOf(
+    { ...facts, client, today: recent },
+    now
+  );
   return {
+    client,
+    gravest,
     daySoFar:
-      planned > 0 ?
-        t("clients.doneToday", { done, planned })
+      planned.length > 0 ?
+        t("clients.doneToday", {
+          done: planned.filter(({ done }) => done).length,
+          planned: planned.length,
+        })
       : t("clients.nothingToday"),
-    notes: (concerns.length > 0 ? concerns : (["fine"] as const)).map(
-      (concern) => ({
-        icon: concernIcons[concern],
-        tone: concern === "fine" ? "green" : "amber",
-        label: t(`concerns.${concern}.label`, facts),
-        advice: t(`concerns.${concern}.advice`, facts),
-      })
-    ),
+    notes: [gravest, ...others].map((concern) => ({
+      icon: concernIcons[concern],
+      tone: concern === "fine" ? "green" : "amber",
+      label: t(`concerns.${concern}.label`, words),
+      advice: t(`concerns.${concern}.advice`, words),
+    })),
+  };
+}
+
+/** Whoever needs attention most comes first. */
+export function useClientStates(clients: Client[]): {
+  query: Query<unknown>;
+  states: ClientState[];
+} {
+  const phoneZone = usePhoneZone();
+  const now = useMinute();
+  const formats = useFormats();
+  const views = clients.map(({ id, tz }) => ({
+    id,
+    tz: tz ?? phoneZone,
+    day: dayIn(now, tz ?? phoneZone),
+  }));
+  const query = useLocalQuery(
+    localKey("clientDay", usePlanner().accountId, views),
+    (db) => Promise.all(views.map((view) => readClientDays(db, view)))
+  );
+  const states = clients.flatMap((client) => {
+    const days = query.data?.find(({ id }) => id === client.id);
+    return days ? stateOf(client, days, now, formats) : [];
+  });
+  const gravity = Object.keys(concernIcons);
+  return {
+    query,
+    states: sortBy(states, [({ gravest }) => gravity.indexOf(gravest)]),
   };
 }

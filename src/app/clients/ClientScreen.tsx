@@ -13,25 +13,25 @@ import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { useFormats } from "@/context/clock";
-import { useOwner } from "@/context/owner";
-import { useClients } from "@/context/planner";
+import { useOpenCalendar, useOwner } from "@/context/owner";
+import { useAccount, useClients } from "@/context/planner";
 import { useEndLink } from "@/hooks/account-actions";
-import { useClientState } from "@/hooks/client-state";
+import { useClientStates } from "@/hooks/client-state";
 import type { RouteProps } from "../routes";
 
 function HowItGoes({ client }: { client: Client }): ReactNode {
   const { t } = useTranslation();
   const { tz } = useOwner();
   const formats = useFormats();
-  const { daySoFar, notes } = useClientState(client);
+  const state = useClientStates([client]).states.at(0);
   return (
     <Column gap="sm">
       <Row
         lead={<Avatar name={client.displayName} />}
         title={client.displayName}
-        detail={daySoFar}
+        detail={state?.daySoFar}
       />
-      {notes.map(({ icon, tone, advice }) => (
+      {state?.notes.map(({ icon, tone, advice }) => (
         <Banner key={advice} icon={icon} tone={tone} message={advice} />
       ))}
       {client.phone && (
@@ -50,23 +50,46 @@ export function ClientScreen({
   route,
 }: RouteProps<"Client">): ReactNode {
   const { t } = useTranslation();
+  const me = useAccount();
+  const openCalendar = useOpenCalendar();
   const endLink = useEndLink();
   const client = useClients().find(({ id }) => id === route.params.ownerId);
   if (!client) return null;
   // Whoever has a sign-in of their own decides these things themselves.
   const isManaged = client.email === null;
+  const hasNobodyToCall = ![me, ...client.supporters].some(
+    ({ phoneNumber }) => phoneNumber
+  );
   return (
-    <Screen title={t("clients.one")}>
+    <Screen title={client.displayName}>
       <Page>
         <HowItGoes client={client} />
+        <Button
+          label={t("clients.openCalendar")}
+          icon="upcoming"
+          tone="blue"
+          onPress={() => openCalendar(client.id)}
+        />
         <Row
           icon="answers"
           title={t("survey.results")}
           onPress={() => navigation.navigate("SurveyResults", route.params)}
         />
-        <Section title={t("tabs.Settings")}>
-          <SimpleViewRow account={client} />
+        <Section title={t("clients.theirPhone")}>
           {isManaged && <CodeRow account={client} use="phone" />}
+          <SimpleViewRow account={client} />
+          {client.simpleView && hasNobodyToCall && (
+            <Banner
+              icon="call"
+              tone="blue"
+              message={t("clients.nobodyToCall", { name: client.displayName })}
+              action={{
+                label: t("clients.addNumber"),
+                onPress: () =>
+                  navigation.navigate("Profile", { ownerId: me.id }),
+              }}
+            />
+          )}
         </Section>
         <Section title={t("links.supporters")}>
           {client.supporters.map(({ id, displayName }) => (
@@ -84,13 +107,18 @@ export function ClientScreen({
             <DataRows account={client} />
           </Section>
         )}
-        <Button
-          label={t("links.end")}
-          icon="unlink"
-          tone="danger"
-          isBusy={endLink.isBusy}
-          onPress={() => endLink.run(client)}
-        />
+        {isManaged && client.supporters.length === 1 ?
+          <Text color="inkSoft">
+            {t("links.onlyOne", { name: client.displayName })}
+          </Text>
+        : <Button
+            label={t("links.end")}
+            icon="unlink"
+            tone="danger"
+            isBusy={endLink.isBusy}
+            onPress={() => endLink.run(client)}
+          />
+        }
       </Page>
     </Screen>
   );

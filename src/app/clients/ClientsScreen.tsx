@@ -1,22 +1,32 @@
 import { useNavigation } from "@react-navigation/native";
+import { groupBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { ChangeNotices } from "@/components/calendar/Notices";
 import { EmptyState } from "@/components/EmptyState";
 import { List } from "@/components/List";
+import { Loaded } from "@/components/Loaded";
 import { ClientRow } from "@/components/people/ClientRow";
 import { Row } from "@/components/Row";
 import { Screen } from "@/components/Screen";
-import { useChooseClient, useOwner } from "@/context/owner";
+import { Section } from "@/components/Section";
+import { useOpenCalendar, useOwner } from "@/context/owner";
 import { useClients } from "@/context/planner";
+import { useClientStates } from "@/hooks/client-state";
 
 export function ClientsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const clients = useClients();
-  const choose = useChooseClient();
+  const openCalendar = useOpenCalendar();
   const owner = useOwner();
+  const { query, states } = useClientStates(clients);
+  const entries = Object.entries(
+    groupBy(states, ({ gravest }) =>
+      t(gravest === "fine" ? "clients.allWell" : "clients.needAttention")
+    )
+  ).flat(2);
   const add = (): void => navigation.navigate("AddClient");
   return (
     <Screen
@@ -24,38 +34,46 @@ export function ClientsScreen(): ReactNode {
       left={null}
       right={{ label: t("common.add"), icon: "add", onPress: add }}
     >
-      <List
-        header={
-          <>
-            <ChangeNotices />
-            {clients.length === 0 && (
-              <EmptyState icon="clients" message={t("clients.empty")}>
-                <Button
-                  label={t("clients.add")}
-                  icon="add"
-                  tone="amber"
-                  onPress={add}
+      <Loaded query={query}>
+        {() => (
+          <List
+            header={
+              <>
+                <ChangeNotices />
+                {clients.length === 0 && (
+                  <EmptyState icon="clients" message={t("clients.empty")}>
+                    <Button
+                      label={t("clients.add")}
+                      icon="add"
+                      tone="amber"
+                      onPress={add}
+                    />
+                  </EmptyState>
+                )}
+              </>
+            }
+            items={entries}
+            keyOf={(entry) =>
+              typeof entry === "string" ? entry : entry.client.id
+            }
+            kindOf={(entry) => typeof entry}
+            render={(entry) =>
+              typeof entry === "string" ?
+                <Section title={entry} />
+              : <ClientRow {...entry} isChosen={entry.client.id === owner.id} />
+            }
+            footer={
+              clients.length > 0 && (
+                <Row
+                  icon="upcoming"
+                  title={t("clients.ownCalendar")}
+                  onPress={() => openCalendar(null)}
                 />
-              </EmptyState>
-            )}
-          </>
-        }
-        items={clients}
-        keyOf={({ id }) => id}
-        render={(client) => (
-          <ClientRow client={client} isChosen={client.id === owner.id} />
-        )}
-        footer={
-          <Row
-            icon="upcoming"
-            title={t("clients.ownCalendar")}
-            onPress={() => {
-              choose(null);
-              navigation.navigate("Tabs", { screen: "Upcoming" });
-            }}
+              )
+            }
           />
-        }
-      />
+        )}
+      </Loaded>
     </Screen>
   );
 }

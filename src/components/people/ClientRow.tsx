@@ -1,27 +1,23 @@
-import type { Client } from "@picture-steps/core/api/accounts";
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useChooseClient } from "@/context/owner";
-import { useClientState } from "@/hooks/client-state";
+import { useOpenCalendar } from "@/context/owner";
+import type { ClientState } from "@/hooks/client-state";
 import { useIsCramped } from "@/hooks/layout";
 import { Badge } from "../Badge";
 import { IconButton } from "../Button";
 import { Row } from "../Row";
 import { Avatar } from "./Avatar";
 
-export const ClientRow = memo(function ClientRow({
-  client,
+export function ClientRow({
+  client: { id, displayName: name },
+  daySoFar,
+  notes,
   isChosen,
-}: {
-  client: Client;
-  isChosen: boolean;
-}): ReactNode {
+}: ClientState & { isChosen: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const choose = useChooseClient();
-  const { daySoFar, notes } = useClientState(client);
-  const name = client.displayName;
+  const openCalendar = useOpenCalendar();
   return (
     <Row
       lead={!useIsCramped() && <Avatar name={name} />}
@@ -32,17 +28,14 @@ export const ClientRow = memo(function ClientRow({
         <IconButton
           label={t("clients.more", { name })}
           icon="more"
-          onPress={() => navigation.navigate("Client", { ownerId: client.id })}
+          onPress={() => navigation.navigate("Client", { ownerId: id })}
         />
       }
-      onPress={() => {
-        choose(client.id);
-        navigation.navigate("Tabs", { screen: "Upcoming" });
-      }}
+      onPress={() => openCalendar(id)}
     >
       {notes.map(({ icon, tone, label }) => (
         <Badge key={label} icon={icon} tone={tone} label={label} />
       ))}
     </Row>
   );
-});
+}

@@ -121,7 +121,6 @@ export const instructions = {
     title: "Copy to clients",
     hint: "Each client gets their own copy of “{{title}}”, with its pictures and survey.",
     toAll: "Copy to all clients",
-    orChoose: "Or choose",
     toChosen_one: "Copy to {{count}} client",
     toChosen_other: "Copy to {{count}} clients",
     done_one: "Copied to {{count}} client.",

@@ -1,12 +1,18 @@
 export const support = {
   clients: {
-    one: "Client",
     calendarOf: "{{name}}’s calendar",
     ownCalendar: "My own calendar",
+    openCalendar: "Open calendar",
+    needAttention: "Needs attention",
+    allWell: "All is well",
+    theirPhone: "Their phone",
+    nobodyToCall: "{{name}} has no button to call for help.",
+    addNumber: "Add your phone number",
     more: "More about {{name}}",
     empty: "No clients yet.",
     add: "Add a client",
     rename: "Change name",
+    hasNamesake: "Already has one with this name",
     doneToday: "{{done}} of {{planned}} done today",
     nothingToday: "Nothing planned today",
     withCode: "With a code",
@@ -41,7 +47,15 @@ export const support = {
       label: "Reminders run out soon",
       advice: "Reminders run out soon. Ask {{name}} to open the app.",
     },
-    missed: { label: "{{number}} missed", advice: "Missed today: {{titles}}" },
+    missed: {
+      label_one: "Missed: {{title}}",
+      label_yesterday_one: "Missed yesterday: {{title}}",
+      label_other: "{{count}} missed",
+      label_yesterday_other: "{{count}} missed since yesterday",
+      advice: "Missed in the last 24 hours:\n{{list}}",
+      line: "{{title}}, today at {{time}}",
+      line_yesterday: "{{title}}, yesterday at {{time}}",
+    },
     otherZone: {
       label: "In another time zone",
       advice:
@@ -63,8 +77,12 @@ export const support = {
     endWithSupporter: "You keep your calendar. {{name}} will no longer see it.",
     ended:
       "You are no longer linked to {{name}}. That calendar was removed from this phone.",
+    ended_user:
+      "{{name}} is no longer your support person. You keep your calendar.",
     endedUnsent_one: "{{count}} change had not been sent.",
     endedUnsent_other: "{{count}} changes had not been sent.",
+    onlyOne:
+      "You are {{name}}’s only support person. To end your link, invite a colleague first.",
     endedTitle: "Link ended",
     endedScreen: "You are no longer linked to this client.",
   },
@@ -80,7 +98,7 @@ export const support = {
     },
     phone: {
       title: "Sign in their phone",
-      how: "On {{name}}’s phone, open the app, tap “I have a code” and type this.",
+      how: "On {{name}}’s phone, open the app, tap “I\u00A0have a code” and type this.",
     },
   },
   progress: {
