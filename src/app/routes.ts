@@ -20,8 +20,8 @@ export type TabRoutes = {
 
 export type Routes = {
   SignIn: undefined;
-  SignUp: undefined;
-  ResetPassword: undefined;
+  SignUp: { email: string };
+  ResetPassword: { email: string };
   CodeSignIn: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { overlays } from "@/context/overlays";
 import { usePlanner } from "@/context/planner";
 import { useSessionActions } from "@/context/session";
+import { unsentAccountChanges } from "@/db/accounts";
 import { countUnsent } from "@/db/outbox";
 import { picturesToUpload } from "@/db/pictures";
 import { t } from "@/i18n/i18n";
@@ -12,12 +13,14 @@ import { useAction, type Action } from "./actions";
 type Person = { id: string; displayName: string };
 
 export function useSignOut(): Action {
-  const { database } = usePlanner();
+  const { database, state } = usePlanner();
   const { signOut } = useSessionActions();
   return useAction(async () => {
     const count = await database.read(
       async (db) =>
-        (await countUnsent(db)) + (await picturesToUpload(db)).length
+        (await countUnsent(db)) +
+        (await picturesToUpload(db)).length +
+        (await unsentAccountChanges(db)).length
     );
     const isSure = await overlays.confirm({
       icon: "signOut",
@@ -25,7 +28,9 @@ export function useSignOut(): Action {
       title: t("settings.signOutQuestion"),
       message: asSentences(
         count > 0 && t("settings.signOutUnsent", { count }),
-        t("settings.signOutEffect")
+        t("settings.signOutEffect"),
+        state.getState().account.email === null &&
+          t("settings.signOutNeedsCode")
       ),
       accept: { label: t("settings.signOut"), icon: "signOut" },
     });
@@ -35,7 +40,7 @@ export function useSignOut(): Action {
 
 export function useEndLink(): Action<Person> {
   const navigation = useNavigation();
-  const { call, sync, state } = usePlanner();
+  const { call, sync, idle, state } = usePlanner();
   return useAction(async ({ id, displayName: name }) => {
     const isClient = state
       .getState()
@@ -50,18 +55,18 @@ export function useEndLink(): Action<Person> {
       accept: { label: t("links.end"), icon: "unlink" },
     });
     if (!isSure) return;
-    // Edits that are still unsent would go with the link.
-    await sync();
+    // Edits and photos that are still unsent would go with the link.
+    await sync().then(idle);
     await call(calls.unlink(id));
-    if (isClient) navigation.goBack();
+    if (isClient && navigation.isFocused()) navigation.goBack();
     await sync();
   });
 }
 
 export function useExport(): Action<Person> {
-  const { call, sync, services } = usePlanner();
+  const { call, sync, idle, services } = usePlanner();
   return useAction(async ({ id, displayName: name }) => {
-    await sync();
+    await sync().then(idle);
     await services.documents.shareFile({
       name: `${t("settings.exportName", { name })}.zip`,
       mimeType: "application/zip",

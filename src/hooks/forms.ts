@@ -2,12 +2,15 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import {
   useForm,
   type DefaultValues,
+  type FieldPath,
   type FieldValues,
   type UseFormReturn,
 } from "react-hook-form";
 import type { z } from "zod";
 import { t } from "@/i18n/i18n";
+import { hasCode } from "@/services/api/http";
 import { useAction, type Action } from "./actions";
+import { explain } from "./failures";
 
 export type Form<T extends FieldValues> = UseFormReturn<T, unknown, T>;
 export type FormSchema<T> = z.ZodType<T, T>;
@@ -38,10 +41,22 @@ export function useCheckedForm<T extends FieldValues>(
   });
 }
 
-/** Sends a form if it is valid. A failure is for the form to show. */
+/**
+ * Sends a form if it is valid. A code or password that the server refuses is
+ * marked in the field named by `secret`. Any other failure is for the form to show.
+ */
 export function useSubmit<T extends FieldValues>(
   form: Form<T>,
-  send: (values: T) => Promise<unknown>
+  send: (values: T) => Promise<unknown>,
+  secret?: FieldPath<T>
 ): Action {
-  return useAction(() => form.handleSubmit(send)(), "inline");
+  return useAction(async () => {
+    try {
+      await form.handleSubmit(send)();
+    } catch (error) {
+      if (!secret || !hasCode(error, "wrong_code", "wrong_password"))
+        throw error;
+      form.setError(secret, { message: explain(error) }, { shouldFocus: true });
+    }
+  }, "inline");
 }

@@ -26,13 +26,14 @@ export function AddClientScreen({
   async function add(request: Call<Client>): Promise<void> {
     const { id } = await call(request);
     await sync();
+    if (!navigation.isFocused()) return;
     if (state.getState().clients.some((client) => client.id === id))
       navigation.replace("Client", { ownerId: id });
     else navigation.goBack();
   }
 
   const codeForm = useCheckedForm(linkRequestSchema, { code: "" });
-  const link = useSubmit(codeForm, ({ code }) => add(calls.link(code)));
+  const link = useSubmit(codeForm, ({ code }) => add(calls.link(code)), "code");
   const nameForm = useCheckedForm(newClientSchema, { displayName: "" });
   const create = useSubmit(nameForm, ({ displayName }) =>
     add(calls.createClient(displayName))

@@ -21,11 +21,15 @@ export function ChangePasswordScreen({
     currentPassword: "",
     password: "",
   });
-  const submit = useSubmit(form, async (change) => {
-    await call(calls.changePassword(change));
-    overlays.toast({ message: t("password.changed") });
-    navigation.goBack();
-  });
+  const submit = useSubmit(
+    form,
+    async (change) => {
+      await call(calls.changePassword(change));
+      overlays.toast({ message: t("password.changed") });
+      if (navigation.isFocused()) navigation.goBack();
+    },
+    "currentPassword"
+  );
   return (
     <Screen title={t("signIn.password")}>
       <Page>

@@ -9,6 +9,7 @@ import { TextField } from "@/components/form/TextField";
 import { Page } from "@/components/Page";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
+import { overlays } from "@/context/overlays";
 import { useOwner } from "@/context/owner";
 import { useAccount, usePlanner } from "@/context/planner";
 import { useSessionActions } from "@/context/session";
@@ -32,13 +33,13 @@ export function DeleteAccountScreen({
     if (!(await confirmDeletion(account.displayName, t("deletion.final"))))
       return;
     await call(calls.deleteAccount(account.id, proof));
-    if (!isClient) return signOut();
-    navigation.popToTop();
-    await sync();
+    if (isClient && navigation.isFocused()) navigation.popToTop();
+    await (isClient ? sync() : signOut());
+    overlays.toast({ message: t("deletion.done") });
   }
 
   const form = useCheckedForm(z.object({ password }), { password: "" });
-  const byPassword = useSubmit(form, remove);
+  const byPassword = useSubmit(form, remove, "password");
   const byGoogle = useAction(async () => {
     const idToken = await services.google?.();
     if (idToken) await remove({ idToken });

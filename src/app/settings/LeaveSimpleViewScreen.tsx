@@ -48,6 +48,7 @@ export function LeaveSimpleViewScreen({
           name="typed"
           kind="number"
           label={t("simpleView.number")}
+          onSubmitEditing={() => submit.run()}
         />
         <Submit action={submit} label={t("simpleView.leave")} tone="plain" />
         <Button

@@ -35,7 +35,11 @@ export function PhonesScreen(): ReactNode {
     await Promise.all([phones.refetch(), sync()]);
   });
   return (
-    <Screen title={t("phones.title")}>
+    <Screen
+      title={t(owner.isClient ? "phones.titleOf" : "phones.title", {
+        name: owner.account.displayName,
+      })}
+    >
       <Loaded query={phones}>
         {(all) =>
           all.length === 0 ?

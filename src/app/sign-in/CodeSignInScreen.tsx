@@ -13,7 +13,11 @@ export function CodeSignInScreen(): ReactNode {
   const { t } = useTranslation();
   const { signIn } = useSessionActions();
   const form = useCheckedForm(codeLoginSchema, { code: "" });
-  const submit = useSubmit(form, (body) => signIn({ way: "code", body }));
+  const submit = useSubmit(
+    form,
+    (body) => signIn({ way: "code", body }),
+    "code"
+  );
   return (
     <Screen title={t("signIn.withCode")}>
       <Page>

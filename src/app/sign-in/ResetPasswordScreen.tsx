@@ -7,38 +7,39 @@ import { MailedCode } from "@/components/people/MailedCode";
 import { Screen } from "@/components/Screen";
 import { useSessionActions } from "@/context/session";
 import { useCheckedForm, useSubmit } from "@/hooks/forms";
+import type { RouteProps } from "../routes";
 
-function ResetForm({ email }: { email: string }): ReactNode {
+export function ResetPasswordScreen({
+  route,
+}: RouteProps<"ResetPassword">): ReactNode {
   const { t } = useTranslation();
   const { signIn } = useSessionActions();
   const form = useCheckedForm(passwordResetSchema, {
-    email,
+    email: "",
     code: "",
     password: "",
   });
-  const submit = useSubmit(form, (body) =>
-    signIn({ way: "password-reset", body })
+  const { control, setValue } = form;
+  const submit = useSubmit(
+    form,
+    (body) => signIn({ way: "password-reset", body }),
+    "code"
   );
-  return (
-    <>
-      <TextField
-        control={form.control}
-        name="code"
-        kind="code"
-        label={t("signIn.code")}
-      />
-      <NewPasswordField control={form.control} name="password" />
-      <Submit action={submit} label={t("password.set")} icon="key" />
-    </>
-  );
-}
-
-export function ResetPasswordScreen(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen title={t("password.new")}>
-      <MailedCode purpose="password-reset">
-        {(email) => <ResetForm email={email} />}
+      <MailedCode
+        purpose="password-reset"
+        email={route.params.email}
+        onSent={(email) => setValue("email", email)}
+      >
+        <TextField
+          control={control}
+          name="code"
+          kind="code"
+          label={t("signIn.code")}
+        />
+        <NewPasswordField control={control} name="password" />
+        <Submit action={submit} label={t("password.set")} icon="key" />
       </MailedCode>
     </Screen>
   );

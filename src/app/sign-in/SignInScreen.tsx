@@ -31,6 +31,9 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactNode {
   const email = useSessionPlanner()?.state.getState().account.email ?? "";
   const form = useCheckedForm(loginSchema, { email, password: "" });
   const submit = useSubmit(form, (body) => signIn({ way: "login", body }));
+  const typedSoFar = (): { email: string } => ({
+    email: form.getValues("email"),
+  });
   return (
     <Screen title={t("appName")} left={null}>
       <Page>
@@ -71,14 +74,14 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">): ReactNode {
             <Row
               icon="newPerson"
               title={t("signUp.offer")}
-              onPress={() => navigation.navigate("SignUp")}
+              onPress={() => navigation.navigate("SignUp", typedSoFar())}
             />
           )}
           {can.passwordReset && (
             <Row
               icon="mail"
               title={t("password.forgot")}
-              onPress={() => navigation.navigate("ResetPassword")}
+              onPress={() => navigation.navigate("ResetPassword", typedSoFar())}
             />
           )}
         </Column>

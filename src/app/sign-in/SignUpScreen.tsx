@@ -9,49 +9,49 @@ import { RoleChoice } from "@/components/people/RoleChoice";
 import { Screen } from "@/components/Screen";
 import { useSessionActions } from "@/context/session";
 import { useCheckedForm, useSubmit } from "@/hooks/forms";
+import type { RouteProps } from "../routes";
 
-function SignUpForm({ email }: { email: string }): ReactNode {
+export function SignUpScreen({ route }: RouteProps<"SignUp">): ReactNode {
   const { t } = useTranslation();
   const { signIn } = useSessionActions();
   const form = useCheckedForm(signUpSchema, {
-    email,
+    email: "",
     code: "",
     displayName: "",
     password: "",
     role: "user",
   });
   const { control, setValue } = form;
-  const submit = useSubmit(form, (body) => signIn({ way: "sign-up", body }));
-  return (
-    <>
-      <TextField
-        control={control}
-        name="code"
-        kind="code"
-        label={t("signIn.code")}
-      />
-      <TextField
-        control={control}
-        name="displayName"
-        kind="name"
-        label={t("common.name")}
-      />
-      <NewPasswordField control={control} name="password" />
-      <RoleChoice
-        chosen={useWatch({ control, name: "role" })}
-        onPress={(role) => setValue("role", role)}
-      />
-      <Submit action={submit} label={t("signUp.submit")} />
-    </>
+  const submit = useSubmit(
+    form,
+    (body) => signIn({ way: "sign-up", body }),
+    "code"
   );
-}
-
-export function SignUpScreen(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen title={t("signUp.title")}>
-      <MailedCode purpose="sign-up">
-        {(email) => <SignUpForm email={email} />}
+      <MailedCode
+        purpose="sign-up"
+        email={route.params.email}
+        onSent={(email) => setValue("email", email)}
+      >
+        <TextField
+          control={control}
+          name="code"
+          kind="code"
+          label={t("signIn.code")}
+        />
+        <TextField
+          control={control}
+          name="displayName"
+          kind="name"
+          label={t("common.name")}
+        />
+        <NewPasswordField control={control} name="password" />
+        <RoleChoice
+          chosen={useWatch({ control, name: "role" })}
+          onPress={(role) => setValue("role", role)}
+        />
+        <Submit action={submit} label={t("signUp.submit")} />
       </MailedCode>
     </Screen>
   );

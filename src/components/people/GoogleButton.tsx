@@ -5,10 +5,25 @@ import { useServices } from "@/context/services";
 import { useSessionActions } from "@/context/session";
 import { useAction } from "@/hooks/actions";
 import { hasCode } from "@/services/api/http";
-import { Failure } from "../Banner";
-import { Button } from "../Button";
+import { Submit } from "../form/Submit";
 import { Sheet } from "../Sheet";
 import { RoleChoice } from "./RoleChoice";
+
+function Newcomer({ idToken }: { idToken: string }): ReactNode {
+  const { t } = useTranslation();
+  const { signIn } = useSessionActions();
+  const [role, setRole] = useState<Role>("user");
+  const create = useAction(
+    () => signIn({ way: "google", body: { idToken, role } }),
+    "inline"
+  );
+  return (
+    <>
+      <RoleChoice chosen={role} onPress={setRole} />
+      <Submit action={create} label={t("signUp.submit")} />
+    </>
+  );
+}
 
 /** A first sign-in creates the account, and so asks who it is for. */
 export function GoogleButton(): ReactNode {
@@ -16,11 +31,10 @@ export function GoogleButton(): ReactNode {
   const { google } = useServices();
   const { signIn } = useSessionActions();
   const [newcomerToken, setNewcomerToken] = useState<string | null>(null);
-  const action = useAction(async (role: Role | undefined) => {
-    setNewcomerToken(null);
-    const idToken = role ? newcomerToken : await google?.();
+  const action = useAction(async () => {
+    const idToken = await google?.();
     if (!idToken) return;
-    await signIn({ way: "google", body: { idToken, role } }).catch(
+    await signIn({ way: "google", body: { idToken } }).catch(
       (error: unknown) => {
         if (!hasCode(error, "role_needed")) throw error;
         setNewcomerToken(idToken);
@@ -29,15 +43,10 @@ export function GoogleButton(): ReactNode {
   }, "inline");
   return (
     <>
-      <Failure message={action.failure} />
-      <Button
-        label={t("signIn.google")}
-        isBusy={action.isBusy}
-        onPress={() => action.run(undefined)}
-      />
+      <Submit action={action} label={t("signIn.google")} tone="plain" />
       {newcomerToken && (
         <Sheet title={t("signUp.title")} onClose={() => setNewcomerToken(null)}>
-          <RoleChoice chosen={null} onPress={action.run} />
+          <Newcomer idToken={newcomerToken} />
         </Sheet>
       )}
     </>

@@ -13,6 +13,8 @@ export const accounts = {
     mailHint: "We will send a code to your e-mail.",
     sendCode: "Send code",
     newCode: "Get a new code",
+    newCodeSent: "A new code is on its way.",
+    otherEmail: "Use another address",
     codeSent: "Look for an e-mail to {{email}}, and type its code here.",
   },
   signUp: {
@@ -40,9 +42,9 @@ export const accounts = {
     account: "Account",
     about: "About",
     reminderSound: "Reminder sound",
-    reminderSoundHint: "Play a sound with each reminder",
+    reminderSoundHint: "Reminders make a sound",
     readAloud: "Read aloud",
-    readAloudHint: "Say events, steps and questions",
+    readAloudHint: "Hear events and steps",
     communityPhotos: "Community photos",
     communityPhotosHint: "Save new ones to your gallery",
     export: { mine: "Export my data", client: "Export their data" },
@@ -55,6 +57,8 @@ export const accounts = {
     signOutQuestion: "Sign out?",
     signOutEffect:
       "Reminders stop, and your calendar is removed from this phone.",
+    signOutNeedsCode:
+      "To sign in again, you need a new code from your support person.",
     signOutUnsent_one: "{{count}} change has not been sent and will be lost.",
     signOutUnsent_other:
       "{{count}} changes have not been sent and will be lost.",
@@ -67,6 +71,7 @@ export const accounts = {
   },
   phones: {
     title: "Signed-in phones",
+    titleOf: "{{name}}’s phones",
     empty: "No phone is signed in.",
     unnamed: "A phone",
     lastSeen: "Last in touch: {{when}}",
@@ -80,6 +85,7 @@ export const accounts = {
     password: "Your password",
     withGoogle: "Confirm with Google",
     final: "This cannot be undone.",
+    done: "The account is deleted.",
     needsGoogle: "Do this on a phone where you can sign in with Google.",
     clientsStay: "Your clients keep their calendars.",
     mine: {
