@@ -1,10 +1,11 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
-import type { PropsWithChildren, ReactNode } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
   Pressable,
+  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -17,6 +18,10 @@ import { IconButton } from "./Button";
 import { Inline } from "./Layout";
 import { Overlay } from "./Overlay";
 import { Heading } from "./Text";
+
+const HANDLE_HEIGHT = 24;
+const USUAL_HEIGHT = 360;
+const fullHeight = ["100%"];
 
 type Props = PropsWithChildren<{
   title: string;
@@ -36,6 +41,7 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(USUAL_HEIGHT);
   const margin = Math.max(
     insets.left,
     insets.right,
@@ -53,28 +59,38 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
   if (!useIsFocused()) return null;
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            style={styles.fill}
-            onPress={onClose}
-          />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={{ flexGrow: tall ? 0 : 1, height: insets.top + space.sm }}
+          onPress={onClose}
+        />
+        {/* The sheet fills this frame. Sizing itself, it can end below the screen after a rotation. */}
+        <View
+          style={[
+            tall ? styles.fill : { height, flexShrink: 1 },
+            { marginHorizontal: margin },
+          ]}
+        >
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
             enablePanDownToClose
+            enableOverDrag={false}
             enableContentPanningGesture={false}
-            enableDynamicSizing={!tall}
-            snapPoints={tall ? ["100%"] : undefined}
-            topInset={insets.top + space.xl}
+            enableDynamicSizing={false}
+            snapPoints={fullHeight}
             handleComponent={Handle}
             backgroundComponent={null}
             style={[
               styles.sheet,
-              { backgroundColor: palette.sheet, marginHorizontal: margin },
+              { backgroundColor: palette.sheet, borderColor: palette.rimTop },
             ]}
             onClose={onClose}
           >
@@ -83,7 +99,13 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
                 {heading}
                 {children}
               </View>
-            : <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            : <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                onContentSizeChange={(_width, content) =>
+                  setHeight(content + HANDLE_HEIGHT)
+                }
+              >
                 {heading}
                 <View
                   style={[
@@ -93,7 +115,7 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
                 >
                   {children}
                 </View>
-              </BottomSheetScrollView>
+              </ScrollView>
             }
           </BottomSheet>
         </View>
@@ -104,18 +126,22 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sheet: { borderTopLeftRadius: space.xl, borderTopRightRadius: space.xl },
+  sheet: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: space.xl,
+    borderTopRightRadius: space.xl,
+  },
   handle: {
     width: 40,
-    height: 5,
+    height: 4,
     alignSelf: "center",
-    marginVertical: space.md,
+    marginVertical: (HANDLE_HEIGHT - 4) / 2,
     borderRadius: radius.pill,
   },
   heading: {
     paddingLeft: space.lg,
     paddingRight: space.xs,
-    paddingBottom: space.sm,
+    paddingBottom: space.xs,
   },
   content: { paddingHorizontal: space.lg, gap: space.md },
 });
