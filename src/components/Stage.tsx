@@ -1,13 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { size, space } from "@/constants/theme";
 import { useIsLandscape } from "@/hooks/layout";
+import { Scroller } from "./Scroller";
 
 type Props = PropsWithChildren<{
   top?: ReactNode;
@@ -20,19 +15,6 @@ type Props = PropsWithChildren<{
   style?: StyleProp<ViewStyle>;
 }>;
 
-function Scroller({ children }: PropsWithChildren): ReactNode {
-  return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      style={styles.fill}
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 /** Fills a screen with one picture or question and the buttons that act on it. */
 export function Stage({
   top,
@@ -44,15 +26,9 @@ export function Stage({
 }: Props): ReactNode {
   const isLandscape = useIsLandscape();
   return (
-    <View
-      style={[
-        styles.stage,
-        { maxWidth: size.column * (isLandscape ? 2 : 1) },
-        style,
-      ]}
-    >
+    <View style={[styles.stage, isLandscape && styles.wideStage, style]}>
       {isLandscape && <Scroller key={contentKey}>{lead}</Scroller>}
-      <View style={styles.main}>
+      <View style={[styles.main, isLandscape && styles.wideMain]}>
         {top}
         <Scroller key={contentKey}>
           {!isLandscape && lead}
@@ -68,12 +44,13 @@ const styles = StyleSheet.create({
   stage: {
     flex: 1,
     width: "100%",
+    maxWidth: size.column,
     alignSelf: "center",
     flexDirection: "row",
-    gap: space.xl,
+    gap: space.lg,
     padding: space.lg,
   },
+  wideStage: { maxWidth: size.column * 2, paddingVertical: space.sm },
   main: { flex: 1, gap: space.md },
-  fill: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: "center", gap: space.md },
+  wideMain: { flex: 1.2, gap: space.sm },
 });

@@ -22,6 +22,7 @@ export const common = {
     listen: "Listen",
     listenTo: "Listen: {{subject}}",
     loading: "Loading",
+    moreBelow: "Show what is below",
     name: "Name",
     ok: "OK",
     openSettings: "Open settings",
