@@ -16,7 +16,7 @@ export function Badge({
   const { fill, ink } = washes[tone];
   return (
     <View style={[styles.badge, { backgroundColor: usePalette()[fill] }]}>
-      <Icon name={icon} color={ink} size={14} />
+      <Icon grows name={icon} color={ink} size={14} />
       <Text variant="label" color={ink} style={styles.label}>
         {label}
       </Text>

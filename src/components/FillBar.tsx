@@ -57,7 +57,7 @@ export function FillBar({
               x={x}
               width={`${(width * 0.99 * filled).toFixed(2)}%`}
               fill={palette[color]}
-              stroke={palette[color]}
+              stroke={palette[color === "amber" ? "amberEdge" : color]}
             />,
           ];
         })}

@@ -15,34 +15,48 @@ import { Screen, type ScreenProps } from "./Screen";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-function ClientBanner({ name }: { name: string }): ReactNode {
+function ClientBanner({
+  name,
+  canChange,
+}: {
+  name: string;
+  canChange: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const growth = useBarTextGrowth();
+  const whose = (
+    <>
+      <Icon name="person" color="amberInk" size={16} />
+      <Text
+        variant="label"
+        color="amberInk"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={growth}
+        style={styles.name}
+      >
+        {t("clients.calendarOf", { name })}
+      </Text>
+    </>
+  );
   return (
     <View
       style={[useSideInsets(), { backgroundColor: usePalette().amberWash }]}
     >
-      <Touchable
-        style={styles.banner}
-        onPress={() =>
-          navigation.navigate("Tabs", { screen: "Clients" }, { pop: true })
-        }
-      >
-        <Icon name="person" color="amberInk" size={16} />
-        <Text
-          variant="label"
-          color="amberInk"
-          numberOfLines={2}
-          maxFontSizeMultiplier={growth}
-          style={styles.name}
+      {canChange ?
+        <Touchable
+          style={[styles.banner, styles.target]}
+          onPress={() =>
+            navigation.navigate("Tabs", { screen: "Clients" }, { pop: true })
+          }
         >
-          {t("clients.calendarOf", { name })}
-        </Text>
-        <Text color="amberInk" maxFontSizeMultiplier={growth}>
-          {t("common.change")}
-        </Text>
-      </Touchable>
+          {whose}
+          <Text color="amberInk" maxFontSizeMultiplier={growth}>
+            {t("common.change")}
+          </Text>
+        </Touchable>
+      : <View style={styles.banner}>{whose}</View>}
     </View>
   );
 }
@@ -70,18 +84,26 @@ export function OwnerScreen({ right, ...rest }: ScreenProps): ReactNode {
     <Screen
       {...rest}
       right={useAccount().simpleView ? call : right}
-      banner={isClient && <ClientBanner name={account.displayName} />}
+      banner={
+        isClient && (
+          <ClientBanner
+            name={account.displayName}
+            canChange={!rest.undisturbed}
+          />
+        )
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    minHeight: size.target,
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
     paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
   },
+  target: { minHeight: size.target },
   name: { flex: 1, fontWeight: "700" },
 });

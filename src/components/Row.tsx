@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { IconName } from "@/constants/icons";
 import { size, space } from "@/constants/theme";
-import { useHasLargeText } from "@/hooks/layout";
+import { useTextRoom } from "@/hooks/layout";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { Column, Inline } from "./Layout";
@@ -45,46 +45,38 @@ export function Row({
   const chevron = press.onPress && !accessory && (
     <Icon name="open" color="inkSoft" size={18} />
   );
-  const start =
-    lead ||
-    (icon && (
-      <View style={styles.icon}>
-        <Icon name={icon} color="inkSoft" />
-      </View>
-    ));
-  const isStacked = useHasLargeText() && Boolean(start);
-  const words = (
-    <Column gap="xs" fill={!isStacked} style={!start && styles.unled}>
-      <Text
-        variant={large ? "heading" : "title"}
-        style={struck && styles.struck}
-      >
-        {title}
-      </Text>
-      {Boolean(detail || children) && (
-        <Inline wrap style={styles.details}>
-          {detail ?
-            <Text color="inkSoft">{detail}</Text>
-          : null}
-          {children}
-        </Inline>
-      )}
-    </Column>
+  const content = (
+    <>
+      <Inline wrap fill style={styles.line}>
+        {lead}
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} color="inkSoft" />
+          </View>
+        )}
+        <Column
+          gap="xs"
+          style={[useTextRoom(116), !lead && !icon && styles.unled]}
+        >
+          <Text
+            variant={large ? "heading" : "title"}
+            style={struck && styles.struck}
+          >
+            {title}
+          </Text>
+          {Boolean(detail || children) && (
+            <Inline wrap style={styles.details}>
+              {detail ?
+                <Text color="inkSoft">{detail}</Text>
+              : null}
+              {children}
+            </Inline>
+          )}
+        </Column>
+      </Inline>
+      {end ?? chevron}
+    </>
   );
-  const content =
-    isStacked ?
-      <Column gap="xs" fill style={styles.stack}>
-        <Inline style={styles.ends}>
-          {start}
-          {end ?? chevron}
-        </Inline>
-        {words}
-      </Column>
-    : <>
-        {start}
-        {words}
-        {end ?? chevron}
-      </>;
   const style = [styles.main, !accessory && styles.alone];
   return (
     <Card padded={false} highlighted={highlighted} style={styles.card}>
@@ -110,8 +102,7 @@ const styles = StyleSheet.create({
   },
   alone: { paddingRight: space.lg },
   icon: { width: space.xxl, marginLeft: space.xs, alignItems: "center" },
-  stack: { paddingLeft: space.xs, paddingTop: space.xs },
-  ends: { justifyContent: "space-between" },
+  line: { columnGap: space.md, rowGap: space.xs },
   unled: { paddingLeft: space.sm },
   details: { rowGap: space.xs },
   struck: { textDecorationLine: "line-through" },

@@ -4,22 +4,25 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { radius, size, space } from "@/constants/theme";
 import { overlays, useToast } from "@/context/overlays";
-import { useBarTextGrowth } from "@/hooks/layout";
+import { useTextRoom } from "@/hooks/layout";
 import { useAnnouncement } from "@/hooks/speech";
 import { usePalette } from "@/utils/use-palette";
 import { IconButton } from "./Button";
 import { Icon } from "./Icon";
+import { Inline } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const SHOWN_FOR = 8 * SECOND;
 const TIME_TO_UNDO = 30 * SECOND;
+/** A toast does not scroll, so its text leaves the screen some room. */
+const TEXT_GROWTH = 1.5;
 
 /** Takes its own room at the foot of a screen, so that it never covers a control. */
 export function ToastHost(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const growth = useBarTextGrowth();
+  const room = useTextRoom(130);
   const toast = useToast();
   useAnnouncement(toast?.message);
   useEffect(() => {
@@ -43,29 +46,35 @@ export function ToastHost(): ReactNode {
       >
         <Text
           color="page"
-          maxFontSizeMultiplier={growth}
-          style={styles.message}
+          maxFontSizeMultiplier={TEXT_GROWTH}
+          style={[room, styles.message]}
         >
           {toast.message}
         </Text>
-        {toast.undo && (
-          <Touchable
-            aria-label={t("common.undo")}
-            style={styles.undo}
-            onPress={undo}
-          >
-            <Icon name="undo" color="page" size={16} />
-            <Text variant="action" color="page" maxFontSizeMultiplier={growth}>
-              {t("common.undo")}
-            </Text>
-          </Touchable>
-        )}
-        <IconButton
-          label={t("common.hideMessage")}
-          icon="close"
-          color="page"
-          onPress={() => overlays.toast(null)}
-        />
+        <Inline gap="xs">
+          {toast.undo && (
+            <Touchable
+              aria-label={t("common.undo")}
+              style={styles.undo}
+              onPress={undo}
+            >
+              <Icon name="undo" color="page" size={16} />
+              <Text
+                variant="action"
+                color="page"
+                maxFontSizeMultiplier={TEXT_GROWTH}
+              >
+                {t("common.undo")}
+              </Text>
+            </Touchable>
+          )}
+          <IconButton
+            label={t("common.hideMessage")}
+            icon="close"
+            color="page"
+            onPress={() => overlays.toast(null)}
+          />
+        </Inline>
       </View>
     </View>
   );
@@ -81,10 +90,12 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: "row",
     alignItems: "center",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     paddingLeft: space.lg,
     borderRadius: radius.card,
   },
-  message: { flex: 1, paddingVertical: space.md },
+  message: { paddingVertical: space.md, paddingRight: space.sm },
   undo: {
     minHeight: size.button,
     flexDirection: "row",

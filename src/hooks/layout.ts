@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { clamp } from "es-toolkit";
 import { use } from "react";
-import { useWindowDimensions, type ViewStyle } from "react-native";
+import { useWindowDimensions, type FlexStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { textGrowth } from "@/constants/theme";
 
 export function useIsLandscape(): boolean {
   const { width, height } = useWindowDimensions();
@@ -21,13 +22,19 @@ export function useHasLargeText(): boolean {
   return Math.min(width, height) / fontScale < 250;
 }
 
+/** For words in a wrapping row: they take a new line where less than this, at usual text size, is left. */
+export function useTextRoom(width: number): FlexStyle {
+  const growth = Math.min(useWindowDimensions().fontScale, textGrowth.label);
+  return { flexGrow: 1, flexShrink: 1, flexBasis: width * growth };
+}
+
 /** How far text may grow in a bar that does not scroll, so that the content keeps its room. */
 export function useBarTextGrowth(): number {
   return clamp(useWindowDimensions().width / 300, 1, 1.3);
 }
 
 /** Keeps clear of a notch or the system's buttons in landscape. */
-export function useSideInsets(): ViewStyle {
+export function useSideInsets(): FlexStyle {
   const { left, right } = useSafeAreaInsets();
   return { paddingLeft: left, paddingRight: right };
 }

@@ -1,12 +1,39 @@
 import { useNavigation } from "@react-navigation/native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { size, space } from "@/constants/theme";
+import { StyleSheet } from "react-native";
+import { space } from "@/constants/theme";
+import { useBarTextGrowth } from "@/hooks/layout";
 import type { Query } from "@/hooks/local-query";
-import { Failure } from "../Banner";
+import { useAnnouncement } from "@/hooks/speech";
+import { usePalette } from "@/utils/use-palette";
+import { Icon } from "../Icon";
+import { Inline } from "../Layout";
 import { Loaded } from "../Loaded";
 import { OwnerScreen } from "../OwnerScreen";
+import { Text } from "../Text";
+
+/** A low strip, since the keyboard is probably open too. */
+function NotSaved(): ReactNode {
+  const { t } = useTranslation();
+  useAnnouncement(t("form.hasErrors"));
+  return (
+    <Inline
+      role="alert"
+      style={[styles.notSaved, { backgroundColor: usePalette().redWash }]}
+    >
+      <Icon name="warning" color="redInk" size={16} />
+      <Text
+        variant="label"
+        color="redInk"
+        maxFontSizeMultiplier={useBarTextGrowth()}
+        style={styles.words}
+      >
+        {t("form.hasErrors")}
+      </Text>
+    </Inline>
+  );
+}
 
 type Props = PropsWithChildren<{
   title: string;
@@ -31,11 +58,7 @@ export function EditorScreen({
         onSave && { label: t("common.save"), icon: "done", onPress: onSave }
       }
     >
-      {hasErrors && (
-        <View style={styles.errors}>
-          <Failure message={t("form.hasErrors")} />
-        </View>
-      )}
+      {hasErrors && <NotSaved />}
       {children}
     </OwnerScreen>
   );
@@ -62,11 +85,10 @@ export function EditorLoader<T>({
 }
 
 const styles = StyleSheet.create({
-  errors: {
-    width: "100%",
-    maxWidth: size.column,
-    alignSelf: "center",
+  notSaved: {
     paddingHorizontal: space.lg,
-    paddingTop: space.sm,
+    paddingVertical: space.sm,
+    justifyContent: "center",
   },
+  words: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { radius, size, space, textGrowth, typeScale } from "@/constants/theme";
 import { usePalette } from "@/utils/use-palette";
@@ -14,9 +14,16 @@ export function Input({
   invalid,
   multiline,
   style,
+  onFocus,
+  onBlur,
   ...rest
 }: InputProps): ReactNode {
   const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  const edge =
+    invalid ? palette.redEdge
+    : isFocused ? palette.blue
+    : palette.edge;
   return (
     <TextInput
       aria-label={label}
@@ -31,11 +38,21 @@ export function Input({
         {
           color: palette.ink,
           backgroundColor: palette.well,
-          borderColor: invalid ? palette.redEdge : palette.edge,
+          borderColor: edge,
+          outlineColor: edge,
+          outlineWidth: invalid || isFocused ? 1 : 0,
         },
         multiline && styles.multiline,
         style,
       ]}
+      onFocus={(event) => {
+        setFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
       {...rest}
     />
   );
@@ -47,6 +64,7 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: radius.cell,
     borderWidth: 1,
+    outlineStyle: "solid",
     fontSize: typeScale.body.fontSize,
   },
   multiline: { minHeight: 80, textAlignVertical: "top" },

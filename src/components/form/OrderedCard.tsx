@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/theme";
-import { useHasLargeText } from "@/hooks/layout";
+import { useTextRoom } from "@/hooks/layout";
 import { IconButton } from "../Button";
 import { Card } from "../Card";
 import { Column } from "../Layout";
@@ -30,26 +30,26 @@ export function OrderedCard({
   return (
     <Card padded={false}>
       <View style={styles.top}>
-        <View style={[styles.heading, useHasLargeText() && styles.ownLine]}>
-          {heading}
+        <View style={[styles.heading, useTextRoom(100)]}>{heading}</View>
+        <View style={styles.buttons}>
+          <IconButton
+            label={t("form.moveUp", { name })}
+            icon="up"
+            disabled={index === 0}
+            onPress={() => onMove(index, index - 1)}
+          />
+          <IconButton
+            label={t("form.moveDown", { name })}
+            icon="down"
+            disabled={isLast}
+            onPress={() => onMove(index, index + 1)}
+          />
+          <IconButton
+            label={t("form.remove", { name })}
+            icon="remove"
+            onPress={() => onRemove(index)}
+          />
         </View>
-        <IconButton
-          label={t("form.moveUp", { name })}
-          icon="up"
-          disabled={index === 0}
-          onPress={() => onMove(index, index - 1)}
-        />
-        <IconButton
-          label={t("form.moveDown", { name })}
-          icon="down"
-          disabled={isLast}
-          onPress={() => onMove(index, index + 1)}
-        />
-        <IconButton
-          label={t("form.remove", { name })}
-          icon="remove"
-          onPress={() => onRemove(index)}
-        />
       </View>
       <Column style={styles.body}>{children}</Column>
     </Card>
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "flex-end",
   },
-  heading: { flex: 1, paddingLeft: space.md },
-  ownLine: { flexBasis: "100%", paddingTop: space.sm },
+  heading: { paddingLeft: space.md },
+  buttons: { flexDirection: "row" },
   body: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { radius, size, space } from "@/constants/theme";
+import { useTextRoom } from "@/hooks/layout";
 import { usePalette } from "@/utils/use-palette";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import type { Option } from "./Chips";
-
-const SEGMENT_WIDTH = 76;
 
 type Props<T> = {
   label: string;
@@ -23,7 +22,7 @@ export function Segments<T extends string>({
 }: Props<T>): ReactNode {
   const palette = usePalette();
   // In points, since Yoga would take a percentage of the wrong box and wrap too soon.
-  const flexBasis = SEGMENT_WIDTH * useWindowDimensions().fontScale;
+  const room = useTextRoom(76);
   return (
     <View
       role="radiogroup"
@@ -42,7 +41,7 @@ export function Segments<T extends string>({
             aria-checked={isChosen}
             style={[
               styles.segment,
-              { flexBasis },
+              room,
               isChosen && {
                 backgroundColor: palette.amber,
                 borderColor: palette.amberEdge,
@@ -69,7 +68,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   segment: {
-    flexGrow: 1,
     minHeight: size.target,
     justifyContent: "center",
     paddingHorizontal: space.xs,

@@ -63,7 +63,10 @@ async function scaleAndRest({ width, height, fontScale }: Display) {
     const texts = [...document.querySelectorAll("[dir], input, textarea")];
     texts.forEach(scale);
     const places = JSON.stringify(texts.map((t) => t.getBoundingClientRect()));
-    const isAtRest = places === before && !document.getAnimations().length;
+    // The app learns of new insets at the end of a transition.
+    const isAtRest =
+      places === before &&
+      !document.getAnimations().some((a) => a instanceof CSSTransition);
     still = isAtRest ? still + 1 : 0;
     before = places;
   }
@@ -83,7 +86,6 @@ export async function emulateDisplays(page: Page) {
     const sheet = new CSSStyleSheet();
     sheet.replaceSync(`
       [data-scaled] { font-size: var(--size) !important; line-height: var(--line) !important }
-      textarea { field-sizing: content }
     `);
     document.adoptedStyleSheets.push(sheet);
   });

@@ -120,6 +120,8 @@ export function layoutFaults({
     const area = scroller ?? document.documentElement;
     if (area.scrollWidth > area.clientWidth + 1)
       report("is wider than its place", scroller ?? front);
+    if (scroller && boxOf(scroller).bottom > height + 2)
+      report("ends below the screen", scroller);
     if (area.clientHeight < Math.min(area.scrollHeight, 96))
       report("has no room to scroll in", area);
   }

@@ -6,6 +6,9 @@ import { layoutFaults } from "./layout-faults";
 import { walk, type Tour } from "./tour";
 import { tours } from "./tours";
 
+// The theme changes no layout, so axe sees each theme on one display.
+const themeOn = { small: "dark", portrait: "light" };
+
 for (const [subject, tour] of Object.entries<Tour>(tours)) {
   test(`every screen is accessible on every display: ${subject}`, async ({
     server,
@@ -27,13 +30,11 @@ for (const [subject, tour] of Object.entries<Tour>(tours)) {
         faults.push(...found.map((fault) => `${stop} (${where}): ${fault}`));
       const target = /^Runner(?!.*dialog)/.test(stop) ? 64 : 48;
       for (const [name, display] of Object.entries(displays)) {
+        const colorScheme = themeOn[name];
+        if (colorScheme) await page.emulateMedia({ colorScheme });
         await showOn(display);
         note(name, await page.evaluate(layoutFaults, { ...display, target }));
-      }
-      for (const colorScheme of ["dark", "light"] as const) {
-        await page.emulateMedia({ colorScheme });
-        await showOn(displays.portrait);
-        note(colorScheme, await axeFaults(page));
+        if (colorScheme) note(colorScheme, await axeFaults(page));
       }
     }
     expect(faults).toEqual([]);
