@@ -1,3 +1,4 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useState, type ReactNode } from "react";
 import { DialogHost } from "@/components/DialogHost";
 import { overlays } from "@/context/overlays";
@@ -19,6 +20,25 @@ function Upkeep(): ReactNode {
   return null;
 }
 
+/** When a sign-in ends or resumes, an open run stays and the screens beneath it go. This gives it a way back. */
+function HomeBeneath(): ReactNode {
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      navigation.addListener("state", () => {
+        const state = navigation.getState();
+        const name = state?.routeNames?.[0];
+        if (!name || state.routes[0].name === name) return;
+        const routes = [{ key: name, name }, ...state.routes];
+        navigation.dispatch(
+          CommonActions.reset({ ...state, routes, index: state.index + 1 })
+        );
+      }),
+    [navigation]
+  );
+  return null;
+}
+
 function AccountNavigator(): ReactNode {
   const drafts = useSnapshot(listEditorDrafts);
   const [isReady, setReady] = useState(false);
@@ -30,6 +50,7 @@ function AccountNavigator(): ReactNode {
         onReady={() => setReady(true)}
       >
         <AccountStack />
+        <HomeBeneath />
         {isReady && <ReminderOpener />}
       </Navigation>
       {/* After the screens, so that their first reads go ahead of its work. */}

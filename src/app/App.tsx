@@ -1,4 +1,3 @@
-import FontAwesome6 from "@expo/vector-icons/FontAwesome6";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
@@ -9,6 +8,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from "react-native-safe-area-context";
+import { iconFont } from "@/components/Icon";
 import { ClockProvider } from "@/context/clock";
 import { QueryScope } from "@/context/QueryScope";
 import { ServicesContext, useServices } from "@/context/services";
@@ -30,7 +30,7 @@ function SignInGate(): ReactNode {
   const phase = useSessionPhase();
   const planner = useSessionPlanner();
   // Icons carry meaning here, so no screen is shown before they can be.
-  const [hasIcons, iconError] = useFonts(FontAwesome6.font);
+  const [hasIcons, iconError] = useFonts(iconFont);
   const isReady = phase !== "starting" && (hasIcons || iconError !== null);
   useEffect(() => void start(), [start]);
   useEffect(() => {
@@ -38,9 +38,9 @@ function SignInGate(): ReactNode {
   }, [isReady, system]);
   if (!isReady) return null;
   if (phase === "failed") return <StartFailure onRetry={start} />;
-  // The key drops every cached query and open screen when the sign-in changes.
+  // The key drops every cached query and open screen on signing in or out.
   return (
-    <QueryScope key={phase}>
+    <QueryScope key={planner?.id}>
       {planner ?
         <AccountApp planner={planner} />
       : <SignedOutNavigator />}

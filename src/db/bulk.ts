@@ -7,7 +7,7 @@ export function isAmong(column: SQLWrapper, values: string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
-/** Inserts or updates rows, writing only the columns that the first row has. */
+/** Inserts or updates rows, writing only the columns that the first row has. A row never changes owner. */
 export async function upsertRows<T extends SQLiteTable>(
   db: Db,
   table: T,
@@ -23,5 +23,6 @@ export async function upsertRows<T extends SQLiteTable>(
     insert into ${table} (${list((_, name) => name)})
     select ${list((key) => `value ->> '${key}'`)}
     from json_each(${JSON.stringify(rows)}) where true
-    on conflict do update set ${list((_, name) => `${name} = excluded.${name}`)}`);
+    on conflict do update set ${list((_, name) => `${name} = excluded.${name}`)}
+    ${sql`where owner_id is excluded.owner_id`.if("ownerId" in rows[0])}`);
 }

@@ -1,4 +1,5 @@
 // Edits that did not go through: those that lost to another's, and those the server refused.
+import { occurrenceOn } from "@picture-steps/core/occurrences";
 import type {
   CalendarEvent,
   Conflict,
@@ -9,9 +10,12 @@ import {
   detailsOf,
   editEvent,
   hasEnded,
+  moveDay,
+  setDayCancelled,
 } from "@picture-steps/core/series";
-import { dayIn } from "@picture-steps/core/zones";
+import { dayIn, startOfDay } from "@picture-steps/core/zones";
 import { and, eq, isNotNull } from "drizzle-orm";
+import { readPeople } from "./accounts";
 import type { Db } from "./database";
 import { removeMeta } from "./meta";
 import { findRecord, putRecord, recordTables, type Editor } from "./records";
@@ -49,17 +53,41 @@ export async function listProblems(
 function reviveEvent(
   current: CalendarEvent,
   lost: CalendarEvent,
-  now: number
+  now: number,
+  tz: string
 ): CalendarEvent {
   if (current.deleted) return lost;
-  if (lost.deleted || hasEnded(lost, now)) return deleteEvent(current, now);
-  const today = dayIn(now, current.startAt.tz);
-  const edited = editEvent(current, detailsOf(lost), now);
-  const changedDays = [
-    ...edited.changedDays.filter(({ date }) => date < today),
-    ...lost.changedDays.filter(({ date }) => date >= today),
-  ];
-  return { ...edited, changedDays };
+  if (lost.deleted || hasEnded(lost, now, tz))
+    return deleteEvent(current, now, tz);
+  const today = startOfDay(dayIn(now, tz), tz);
+  let event = editEvent(current, detailsOf(lost), now, tz);
+  for (const { date } of [...event.changedDays, ...lost.changedDays]) {
+    const shown = occurrenceOn(event, date);
+    const wanted = occurrenceOn(lost, date);
+    if (!shown || !wanted || Math.min(shown.startsAt, wanted.startsAt) < today)
+      continue;
+    event = setDayCancelled(
+      moveDay(event, date, wanted.startsAt),
+      date,
+      wanted.cancelled
+    );
+  }
+  return event;
+}
+
+async function revive(
+  editor: Editor,
+  { recordType, ownerId, recordId, lost }: Conflict
+): Promise<void> {
+  if (!("startAt" in lost)) return putRecord(editor, recordType, lost);
+  const current = await findRecord(editor.db, "event", ownerId, recordId);
+  const tz =
+    (await readPeople(editor.db, ownerId))?.account.tz ?? lost.startAt.tz;
+  await putRecord(
+    editor,
+    "event",
+    current ? reviveEvent(current, lost, editor.now, tz) : lost
+  );
 }
 
 export async function settleLostEdit(
@@ -67,17 +95,7 @@ export async function settleLostEdit(
   conflict: Conflict,
   choice: "current" | "mine"
 ): Promise<void> {
-  if (choice === "mine") {
-    const { recordType, ownerId, recordId, lost } = conflict;
-    const event =
-      "startAt" in lost &&
-      (await findRecord(editor.db, "event", ownerId, recordId));
-    await putRecord(
-      editor,
-      recordType,
-      event ? reviveEvent(event, lost as CalendarEvent, editor.now) : lost
-    );
-  }
+  if (choice === "mine") await revive(editor, conflict);
   await putRecord(editor, "conflict", { ...conflict, deleted: true });
 }
 

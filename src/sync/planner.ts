@@ -23,6 +23,8 @@ type ChangeListener = (subjects: Subject[]) => void;
 
 /** One account's data on this phone, with everything that keeps it current. */
 export type Planner = Workspace & {
+  /** New each time that an account is opened. */
+  id: string;
   reminders: Reminders;
   /** The one way to edit: SQLite first, then the screens, the reminders and the server. */
   save: <T>(work: (editor: Editor) => Promise<T>) => Promise<T>;
@@ -124,6 +126,7 @@ export async function createPlanner(
 
   return {
     ...workspace,
+    id: system.newId(),
     reminders: { ...reminders, rescheduleWindow: topUpReminders },
     save,
     async changeAccount(id, change) {

@@ -56,18 +56,19 @@ export function createRecordExchange(
     changed(subjects);
   }
 
+  function countFirstPull({ more, changes }: SyncReply): void {
+    const { firstPull } = state.getState();
+    if (firstPull !== null)
+      state.setState({ firstPull: more ? firstPull + changes.length : null });
+  }
+
+  /** Ends with a call that moves nothing, which tells support persons that the phone is up to date. */
   async function exchangeUntilLevel(): Promise<SyncReply> {
-    let last: SyncReply | null = null;
     let room = FIRST_BATCH_BYTES;
     for (;;) {
       const { key, since } = await readCursor(workspace);
       const changes = await database.read((db) => nextBatch(db, room));
-      if (changes.length > 0) room = Math.min(room * 2, LARGEST_BATCH_BYTES);
-      // One more call after receiving tells support persons that their changes arrived.
-      const isLevel =
-        since !== null && changes.length === 0 && last?.changes.length === 0;
-      if (last && isLevel && !last.more) return last;
-      last = await call(
+      const reply = await call(
         calls.sync({
           since,
           changes,
@@ -75,15 +76,12 @@ export function createRecordExchange(
           reminders: state.getState().reminders ?? undefined,
         })
       );
-      await store(last);
-      if (last.cursor !== since)
-        await writeCursor(workspace, { key, since: last.cursor });
-      const { firstPull } = state.getState();
-      if (firstPull !== null) {
-        state.setState({
-          firstPull: last.more ? firstPull + last.changes.length : null,
-        });
-      }
+      await store(reply);
+      const hasMoved = reply.cursor !== since;
+      if (hasMoved) await writeCursor(workspace, { key, since: reply.cursor });
+      countFirstPull(reply);
+      if (changes.length > 0) room = Math.min(room * 2, LARGEST_BATCH_BYTES);
+      else if (!hasMoved && !reply.more) return reply;
     }
   }
 

@@ -7,7 +7,7 @@ import {
   type ReminderPlan,
 } from "@picture-steps/core/reminder-plan";
 import { dayIn } from "@picture-steps/core/zones";
-import { isEqual } from "es-toolkit";
+import { isEqual, noop } from "es-toolkit";
 import { readPlanInput, recordScheduled, storeSnooze } from "@/db/reminders";
 import { t } from "@/i18n/i18n";
 import type { Notice, Notifier, Reminders } from "@/services/notifications";
@@ -124,12 +124,13 @@ export function createReminders(
         runOutAt: plan.runsOutAt === null ? null : toIso(plan.runsOutAt),
       },
     });
+    if (!isEqual(recorded, wanted)) {
+      // On a full disk the reminders stand all the same. At worst one rings twice.
+      await database
+        .write((db) => recordScheduled(db, plan.reminders, input.now))
+        .then(() => (recorded = wanted), noop);
+    }
     await dismissSettled(input);
-    if (isEqual(recorded, wanted)) return;
-    await database.write((db) =>
-      recordScheduled(db, plan.reminders, input.now)
-    );
-    recorded = wanted;
   });
 
   return {
