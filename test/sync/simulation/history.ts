@@ -1,8 +1,6 @@
-import { sessionOf } from "@/sync/session";
-import type { TestServer } from "../../server/harness";
 import { deeds, saveEditor } from "./people";
 import { untilQuiet } from "./wire";
-import { createWorld, type Member, type World } from "./world";
+import { startOver, type Member, type World } from "./world";
 
 /** The app's own poll, unless a sync is under way. */
 async function poll({ phone, wire }: Member) {
@@ -75,12 +73,15 @@ async function restartIfKilled({ phone, wire }: Member) {
   await phone.restart();
 }
 
-/** The faults end. One round sends all that is waiting, and the next spreads it. */
-async function calmDown({ members }: World) {
-  for (const { phone, wire } of [...members, ...members.slice(0, -1)]) {
+/** The faults end, and the phones sync in turn until all have heard the last news. */
+async function calmDown({ members, accepted }: World) {
+  for (let turn = 0, waiting = members.length; waiting > 0; turn++) {
+    const { phone, wire } = members[turn % members.length];
+    const known = accepted.size;
     phone.device.writesLeft = Infinity;
     void phone.planner.sync();
     await wire.drain();
+    waiting = (accepted.size > known ? members.length : waiting) - 1;
   }
 }
 
@@ -93,33 +94,16 @@ const opening = [
   ...[0, 1, 2].map((phone) => ({ kind: "sync", phone })),
 ];
 
-export async function live(
-  server: TestServer,
-  { clockErrors, steps },
-  check: (world: World) => Promise<void>
-) {
-  const world = await createWorld(server);
-  try {
-    for (const step of opening) await take(world, step);
-    world.members.forEach(({ phone }, index) =>
-      phone.setClockOff(clockErrors[index])
-    );
-    for (const step of steps) await take(world, step);
-    for (const member of world.members) {
-      await saveEditor(world, member);
-      await restartIfKilled(member);
-    }
-    await calmDown(world);
-    await check(world);
-  } finally {
-    for (const {
-      phone: { device },
-      wire,
-    } of world.members) {
-      device.kill();
-      wire.loseAll();
-      device.databases.names().forEach(device.databases.remove);
-    }
-    sessionOf.cache.clear();
+export async function live(world: World, { clockErrors, steps }) {
+  await startOver(world);
+  for (const step of opening) await take(world, step);
+  world.members.forEach(({ phone }, index) =>
+    phone.setClockOff(clockErrors[index])
+  );
+  for (const step of steps) await take(world, step);
+  for (const member of world.members) {
+    await saveEditor(world, member);
+    await restartIfKilled(member);
   }
+  await calmDown(world);
 }

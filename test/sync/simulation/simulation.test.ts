@@ -4,6 +4,7 @@ import { startServer } from "../../server/harness";
 import { live } from "./history";
 import { expectPromisesKept } from "./promises";
 import { anyHistory } from "./steps";
+import { createWorld } from "./world";
 
 const { MODE, HISTORIES, SEED } = process.env;
 const numRuns = Number(HISTORIES ?? (MODE === "thorough" ? 5000 : 50));
@@ -13,6 +14,7 @@ const seed = Number(SEED ?? 1);
 vi.stubEnv("PGOPTIONS", "-c synchronous_commit=off");
 const server = await startServer();
 afterAll(server.close);
+const world = await createWorld(server);
 
 test(
   `nothing is lost or leaked in ${numRuns} histories of edits and faults (seed ${seed})`,
@@ -20,7 +22,7 @@ test(
   () =>
     fc.assert(
       fc.asyncProperty(anyHistory, (history) =>
-        live(server, history, expectPromisesKept)
+        live(world, history).then(() => expectPromisesKept(world))
       ),
       { numRuns, seed }
     )

@@ -2,7 +2,10 @@ import { randomUUID } from "node:crypto";
 import type { SyncReply } from "@picture-steps/core/api/sync";
 import { createAccount } from "@picture-steps/server/accounts/accounts";
 import { conflictRef } from "@picture-steps/server/sync/conflicts";
+import { recordSql } from "@picture-steps/server/sync/record-sql";
+import { ne } from "drizzle-orm";
 import { expect } from "vitest";
+import * as schema from "@/db/schema";
 import type { TestServer } from "../../server/harness";
 import { strict, type Trip } from "../support/network";
 import { createPhone } from "../support/phone";
@@ -68,7 +71,7 @@ async function join(world: World, account: { id: string }) {
   return member;
 }
 
-/** A user with two phones, and two linked support persons with one each. */
+/** A user with two phones, and two support persons with one each. */
 export async function createWorld(server: TestServer) {
   const [user, ...carers] = await Promise.all(
     ["user", "support", "support"].map((role) =>
@@ -79,12 +82,11 @@ export async function createWorld(server: TestServer) {
       })
     )
   );
-  for (const carer of carers) await server.link(carer, user);
   const world = {
     server,
     user,
     carers,
-    linked: new Set(carers),
+    linked: new Set(),
     members: [] as Member[],
     edits: [] as Edit[],
     /** The revs that the server has taken, as winner or loser. */
@@ -95,4 +97,41 @@ export async function createWorld(server: TestServer) {
   for (const account of [user, user, ...carers])
     world.members.push(await join(world, account));
   return world;
+}
+
+async function wipe({ account, phone, wire }: Member) {
+  phone.device.kill();
+  wire.loseAll();
+  await phone.restart();
+  phone.setClockOff(0);
+  phone.trips = [];
+  await phone.planner.database.write(async (db) => {
+    const { accounts, ...others } = schema;
+    await db.delete(accounts).where(ne(accounts.id, account.id));
+    for (const table of Object.values(others)) await db.delete(table);
+  });
+  await phone.restart();
+}
+
+/** Makes everyone newly signed in and linked, at a fraction of the cost of doing that. */
+export async function startOver(world: World) {
+  const { server, user, carers, linked } = world;
+  for (const member of world.members) {
+    member.editor = null;
+    await wipe(member);
+  }
+  const tables = [
+    "past_revs",
+    ...Object.values(recordSql).map(({ table }) => table),
+  ];
+  await server.db.$client.query(
+    tables.map((table) => `delete from ${table}`).join(";")
+  );
+  for (const carer of carers)
+    if (!linked.has(carer)) await server.link(carer, user);
+  Object.assign(world, {
+    linked: new Set(carers),
+    edits: [],
+    accepted: new Set(),
+  });
 }
