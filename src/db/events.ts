@@ -37,17 +37,19 @@ export type EventEdit = {
   id: string;
   ownerId: string;
   details: EventDetails;
+  /** The zone that the calendar is seen in, which decides what is past. */
+  tz?: string;
   openedRev?: string;
 };
 
 export async function saveEvent(
   editor: Editor,
-  { id, ownerId, details, openedRev }: EventEdit
+  { id, ownerId, details, tz, openedRev }: EventEdit
 ): Promise<void> {
   const current = await findRecord(editor.db, "event", ownerId, id);
   const event =
     current ?
-      editEvent({ ...current, deleted: false }, details, editor.now)
+      editEvent({ ...current, deleted: false }, details, editor.now, tz)
     : {
         id,
         ownerId,

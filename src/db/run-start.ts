@@ -24,6 +24,7 @@ export type RunPlace = {
 
 export type RunStart = {
   title: string;
+  pictureId: string | null;
   steps: Step[];
   questions: Question[];
   item: AgendaItem | null;
@@ -43,7 +44,7 @@ export async function readRunStart(
   const item =
     (occurrence && (await findAgendaItem(db, owner, occurrence))?.item) ?? null;
   if (!routine?.instruction.steps.length || (occurrence && !item)) return null;
-  const { title, steps } = routine.instruction;
+  const { title, pictureId, steps } = routine.instruction;
   const questions = routine.survey?.questions ?? [];
   const caution =
     item && !owner.isClient ? cautionBefore(item, now, owner.tz) : null;
@@ -76,6 +77,7 @@ export async function readRunStart(
     : 0;
   return {
     title,
+    pictureId: item?.pictureId ?? pictureId,
     steps,
     questions,
     item,

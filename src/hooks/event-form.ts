@@ -33,7 +33,7 @@ export function useEventEditor(
       const edited = toDetails(values, tz);
       const details =
         record ? inOwnZone(edited, toDetails(stored, tz), record) : edited;
-      return saveEvent(editor, { id, ownerId, details, openedRev });
+      return saveEvent(editor, { id, ownerId, details, tz, openedRev });
     },
     placePicture: (form, _target, pictureId) =>
       form.setValue("pictureId", pictureId),

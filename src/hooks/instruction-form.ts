@@ -55,7 +55,7 @@ export function useInstructionEditor(
       const index = steps.findIndex((step) => step.id === target);
       if (index >= 0) return setValue(`steps.${index}.pictureId`, pictureId);
       const kept = steps.filter((step) => !isBlankStep(step));
-      const text = t("instructionEditor.step", { number: kept.length + 1 });
+      const text = t("instructionEditor.photoStep");
       setValue("steps", [...kept, { id: newId(), text, pictureId }]);
     },
   });

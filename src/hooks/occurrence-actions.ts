@@ -94,7 +94,9 @@ export function useOccurrenceActions(): OccurrenceActions {
           t(repeats(item.details) ? "event.deleteSeries" : "event.deleteSingle")
         );
         if (!isSure) return false;
-        const before = await change(item, deleteEvent);
+        const before = await change(item, (event, now) =>
+          deleteEvent(event, now, tz)
+        );
         overlays.toast({
           message: t("common.deleted", { title }),
           undo: () =>

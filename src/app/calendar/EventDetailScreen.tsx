@@ -20,6 +20,7 @@ import { useSimpleView } from "@/context/planner";
 import { useSessionPhase } from "@/context/session";
 import type { FoundItem } from "@/db/agenda";
 import { useAgendaItem, useStatus, useWhenWords } from "@/hooks/agenda";
+import { useHasLargeText, useIsCramped } from "@/hooks/layout";
 import { useReadAloud } from "@/hooks/speech";
 import { asSentences } from "@/utils/words";
 import type { RouteProps } from "../routes";
@@ -38,6 +39,8 @@ function EventDetail({
     description
   );
   useReadAloud(spoken);
+  const hasLargeText = useHasLargeText();
+  const minHeight = useIsCramped() ? 160 : 260;
   return (
     <Stage
       lead={
@@ -45,7 +48,7 @@ function EventDetail({
           id={item.pictureId}
           label={title}
           fallback="upcoming"
-          style={[styles.picture, item.pictureId && styles.tall]}
+          style={[styles.picture, item.pictureId && { minHeight }]}
         >
           <StatusMark item={item} />
         </Picture>
@@ -57,8 +60,9 @@ function EventDetail({
           <Heading variant="step">{title}</Heading>
           <StatusBadge item={item} showsComing />
         </Column>
-        <ListenButton text={spoken} subject={title} />
+        {!hasLargeText && <ListenButton text={spoken} subject={title} />}
       </Inline>
+      {hasLargeText && <ListenButton text={spoken} />}
       {canEdit && <ProblemNotice recordId={item.eventId} />}
       {description !== "" && <Text variant="body">{description}</Text>}
       <EventFacts {...found} />
@@ -98,5 +102,4 @@ export function EventDetailScreen({
 
 const styles = StyleSheet.create({
   picture: { flexGrow: 1, minHeight: 96 },
-  tall: { minHeight: 260 },
 });

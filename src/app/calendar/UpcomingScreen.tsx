@@ -76,6 +76,22 @@ function Agenda({
   );
   const current = useMemo(() => dueOrNext(all, now), [all, now]);
   const card = current && <NowCard item={current} />;
+  const notices = (
+    <>
+      <RemindersOffNotice />
+      <ChangeNotices />
+    </>
+  );
+  if (!card && items.length === 0) {
+    return (
+      <Page centered>
+        {notices}
+        <View style={styles.middle}>
+          <NothingPlanned />
+        </View>
+      </Page>
+    );
+  }
   return (
     <View style={styles.panes}>
       {isLandscape && card && (
@@ -88,8 +104,7 @@ function Agenda({
           items={items}
           header={
             <>
-              <RemindersOffNotice />
-              <ChangeNotices />
+              {notices}
               {!isLandscape && card}
             </>
           }
@@ -150,4 +165,5 @@ export function UpcomingScreen(): ReactNode {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row" },
   pane: { flex: 1 },
+  middle: { flexGrow: 1, justifyContent: "center" },
 });

@@ -8,8 +8,8 @@ import { EditorLoader, EditorScreen } from "@/components/form/EditorScreen";
 import { TextField } from "@/components/form/TextField";
 import { ReadyMadeSheet } from "@/components/instructions/ReadyMadeSheet";
 import { StepList } from "@/components/instructions/StepList";
-import { Column, Inline } from "@/components/Layout";
 import { Page, type PageRef } from "@/components/Page";
+import { BesidePicture } from "@/components/pictures/BesidePicture";
 import { PictureButton } from "@/components/pictures/PictureButton";
 import { Heading } from "@/components/Text";
 import { useOwner } from "@/context/owner";
@@ -89,21 +89,18 @@ function InstructionForm({
             onPress={() => setBrowsing(true)}
           />
         )}
-        <Inline gap="md">
-          <PictureButton
-            id={pictureId}
-            side={86}
-            name={t("instructions.one")}
-            onPress={() => editor.setPictureTarget(COVER)}
-          />
-          <Column fill>
-            <TextField
-              control={control}
-              name="title"
-              label={t("common.title")}
+        <BesidePicture
+          picture={
+            <PictureButton
+              id={pictureId}
+              side={86}
+              name={t("instructions.one")}
+              onPress={() => editor.setPictureTarget(COVER)}
             />
-          </Column>
-        </Inline>
+          }
+        >
+          <TextField control={control} name="title" label={t("common.title")} />
+        </BesidePicture>
         <Heading>{t("instructions.steps")}</Heading>
         <StepList editor={editor} page={page} />
         {isSupport && (

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useTimed } from "@/context/clock";
-import { useToday } from "@/context/owner";
+import { useOwner, useToday } from "@/context/owner";
 import type { FoundItem } from "@/db/agenda";
 import { useAction } from "@/hooks/actions";
 import { useOccurrenceActions } from "@/hooks/occurrence-actions";
@@ -17,7 +17,8 @@ export function EventChanges({ item, event }: FoundItem): ReactNode {
   const navigation = useNavigation();
   const actions = useOccurrenceActions();
   const today = useToday();
-  const isOver = useTimed((now) => hasEnded(event, now));
+  const { tz } = useOwner();
+  const isOver = useTimed((now) => hasEnded(event, now, tz));
   const [isMoving, setMoving] = useState(false);
   const remove = useAction(async () => {
     if (await actions.remove(item)) navigation.goBack();

@@ -48,7 +48,7 @@ export function EventFacts({ item, event }: FoundItem): ReactNode {
       )}
       <Fact icon="repeat">{repeatWords(details, useFormats())}</Fact>
       <Fact icon="reminder">
-        {t("reminders.offset", { count: details.reminderOffsetMin })}
+        {t("reminders.fact", { count: details.reminderOffsetMin })}
       </Fact>
       {instruction && (
         <Fact icon="steps">

@@ -19,7 +19,10 @@ export function MainAction({ item }: { item: AgendaItem }): ReactNode {
   const caution = useTimed(
     (now) => cautionBefore(item, now, owner.tz) ?? undefined
   );
+  // To someone who cannot read, a tick under a full bar would say that it is done.
+  const mustWait = caution === "early" || caution === "practice";
   const { eventId, date, instruction } = item;
+  if (item.cancelled && !item.done && !instruction) return null;
   if (instruction) {
     const request = {
       ownerId: owner.id,
@@ -30,7 +33,7 @@ export function MainAction({ item }: { item: AgendaItem }): ReactNode {
       <Button
         large
         label={t("event.start")}
-        icon="start"
+        icon={mustWait ? "coming" : "start"}
         tone={caution ? "plain" : "blue"}
         style={shield}
         onPress={steady(() => navigation.navigate("Runner", request))}
@@ -41,9 +44,14 @@ export function MainAction({ item }: { item: AgendaItem }): ReactNode {
     <Button
       large
       label={t(item.done ? "event.notDone" : "event.done")}
-      icon={item.done ? "undo" : "done"}
+      icon={
+        item.done ? "undo"
+        : mustWait ?
+          "coming"
+        : "done"
+      }
       tone={caution ? "plain" : "green"}
-      disabled={caution === "practice" || caution === "cancelled"}
+      disabled={caution === "practice"}
       style={shield}
       onPress={steady(() => setDone(item, !item.done))}
     />

@@ -4,9 +4,10 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Calendar, type DateData } from "react-native-calendars";
-import { radius, size } from "@/constants/theme";
+import { radius, size, space } from "@/constants/theme";
 import { useFormats } from "@/context/clock";
 import { usePlanningWindow } from "@/hooks/agenda";
+import { useIsCramped } from "@/hooks/layout";
 import { usePalette } from "@/utils/use-palette";
 import { IconButton } from "../Button";
 import { Inline } from "../Layout";
@@ -62,7 +63,7 @@ export function MonthGrid(): ReactNode {
   const [month, setMonth] = useState(firstOfMonth(window.from));
   const nextMonth = addMonths(month, 1);
   return (
-    <View>
+    <View style={useIsCramped() && styles.edgeToEdge}>
       <Inline>
         <IconButton
           label={t("days.previousMonth")}
@@ -110,6 +111,7 @@ export function MonthGrid(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  edgeToEdge: { marginHorizontal: -space.md },
   weekdays: { flexDirection: "row", paddingVertical: 4 },
   calendar: { paddingLeft: 0, paddingRight: 0 },
   // Seven full targets are wider than the smallest phones, where they overlap a little.

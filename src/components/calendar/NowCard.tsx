@@ -1,8 +1,7 @@
 import { HOUR } from "@picture-steps/core/days";
-import { timeLeft } from "@picture-steps/core/status";
+import { timeLeft, type Status } from "@picture-steps/core/status";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { space } from "@/constants/theme";
 import { useMinute } from "@/context/clock";
@@ -11,11 +10,13 @@ import type { AgendaItem } from "@/db/agenda";
 import { useStatus, useWhenWords } from "@/hooks/agenda";
 import { useIsCramped, useIsLandscape } from "@/hooks/layout";
 import { useReadAloud } from "@/hooks/speech";
+import { t } from "@/i18n/i18n";
 import { asSentences, durationWords } from "@/utils/words";
 import { Card } from "../Card";
 import { FillBar } from "../FillBar";
 import { Column, Inline } from "../Layout";
 import { ListenButton } from "../ListenButton";
+import { BesidePicture } from "../pictures/BesidePicture";
 import { Picture, Thumbnail } from "../pictures/Picture";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
@@ -24,39 +25,16 @@ import { StatusBadge } from "./StatusBadge";
 
 type Props = { item: AgendaItem };
 
-function TimeBar({ item }: Props): ReactNode {
-  const { t } = useTranslation();
-  const status = useStatus(item);
-  const { left, share } = timeLeft(item, useMinute());
+function timeWords(status: Status, left: number): string {
+  if (status === "waiting") return t("upcoming.stillTime");
   const time = durationWords(
     left > 2 * HOUR ? Math.round(left / HOUR) * HOUR : left
   );
-  const words = t(
-    status === "coming" ? "time.until"
-    : status === "now" ? "time.left"
-    : "upcoming.stillTime",
-    { time }
-  );
-  return (
-    <Inline gap="md">
-      <Column fill>
-        <FillBar
-          label={words}
-          share={share}
-          color={status === "coming" ? "blue" : "amberEdge"}
-          height={20}
-        />
-      </Column>
-      <Text color="inkSoft" style={styles.time}>
-        {words}
-      </Text>
-    </Inline>
-  );
+  return t(status === "coming" ? "time.until" : "time.left", { time });
 }
 
 /** What is due or next, with one big thing to do about it. */
 export function NowCard({ item }: Props): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useStatus(item);
   const isLandscape = useIsLandscape();
@@ -64,6 +42,8 @@ export function NowCard({ item }: Props): ReactNode {
   const isStacked = useSimpleView() && !isLandscape;
   const { eventId, date, details, pictureId } = item;
   const when = useWhenWords()(item);
+  const { left, share } = timeLeft(item, useMinute());
+  const time = timeWords(status, left);
   const spoken = asSentences(t(`status.${status}`), details.title, when);
   useReadAloud(spoken);
   return (
@@ -75,28 +55,38 @@ export function NowCard({ item }: Props): ReactNode {
     >
       <Touchable
         aria-live="polite"
-        style={[styles.event, !isStacked && styles.beside]}
         onPress={() => navigation.navigate("EventDetail", { eventId, date })}
       >
-        {isStacked ?
-          <Picture
-            id={pictureId}
-            fallback="upcoming"
-            style={{ height: isCramped ? 140 : 220 }}
-          />
-        : <Thumbnail
-            id={pictureId}
-            fallback="upcoming"
-            side={isLandscape || isCramped ? 88 : 112}
-          />
-        }
-        <Column gap="xs" fill={!isStacked}>
+        <BesidePicture
+          stacked={isStacked}
+          picture={
+            isStacked ?
+              <Picture
+                id={pictureId}
+                fallback="upcoming"
+                style={{ height: isCramped ? 140 : 220 }}
+              />
+            : <Thumbnail
+                id={pictureId}
+                fallback="upcoming"
+                side={isLandscape || isCramped ? 88 : 112}
+              />
+          }
+        >
           <StatusBadge item={item} showsComing />
           <Text variant={isStacked ? "step" : "heading"}>{details.title}</Text>
           <Text color="inkSoft">{when}</Text>
-        </Column>
+          <Text variant="label" aria-live="off">
+            {time}
+          </Text>
+        </BesidePicture>
       </Touchable>
-      <TimeBar item={item} />
+      <FillBar
+        label={time}
+        share={share}
+        color={status === "coming" ? "blue" : "amber"}
+        height={20}
+      />
       <Inline gap="md">
         <ListenButton text={spoken} subject={details.title} />
         <Column fill>
@@ -109,7 +99,4 @@ export function NowCard({ item }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   low: { padding: space.md, gap: space.sm },
-  event: { gap: space.md },
-  beside: { flexDirection: "row", alignItems: "center", gap: space.lg },
-  time: { maxWidth: "55%" },
 });

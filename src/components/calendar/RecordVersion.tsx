@@ -1,3 +1,4 @@
+import { firstZoneOf } from "@picture-steps/core/occurrences";
 import type { CalendarEvent, RecordOf } from "@picture-steps/core/records";
 import { detailsInZone, hasEnded } from "@picture-steps/core/series";
 import { dayOf, timeOf, toInstant } from "@picture-steps/core/zones";
@@ -41,16 +42,12 @@ function EventVersion({ event }: { event: CalendarEvent }): ReactNode {
   return (
     <Line pictureId={event.pictureId}>
       <Text variant="title">{event.title}</Text>
-      {hasEnded(event, now) && (
+      {hasEnded(event, now, tz) && (
         <Text color="redInk">{t("problems.deleted")}</Text>
       )}
       <Text>{`${formats.shortDay(dayOf(local))}, ${formats.clock(timeOf(local))}`}</Text>
       <Text>{repeatWords(details, formats)}</Text>
-      <Text>
-        {t("problems.reminder", {
-          when: t("reminders.offset", { count: event.reminderOffsetMin }),
-        })}
-      </Text>
+      <Text>{t("reminders.fact", { count: event.reminderOffsetMin })}</Text>
       {event.description !== "" && <Text>{event.description}</Text>}
       {event.changedDays
         .filter(({ date }) => date >= today)
@@ -60,7 +57,7 @@ function EventVersion({ event }: { event: CalendarEvent }): ReactNode {
             {movedTo && status === "planned" ?
               t("event.movedTo", {
                 when: formats.dayAndTime(
-                  toInstant(movedTo, event.startAt.tz),
+                  toInstant(movedTo, firstZoneOf(event)),
                   tz
                 ),
               })

@@ -67,7 +67,10 @@ export function ScheduleFields({
   });
   const startsAt = toInstant(`${date}T${time}`, useOwner().tz);
   const hasPassed = useTimed((now) => startsAt <= now);
-  const weekdays = useController({ control, name: "weekdays" });
+  const {
+    field: { ref, value: weekdays, onChange },
+    fieldState,
+  } = useController({ control, name: "weekdays" });
   return (
     <>
       <Inline gap="md" wrap>
@@ -106,15 +109,14 @@ export function ScheduleFields({
       {repeat === "weekly" && (
         <Chips
           label={t("eventEditor.weekdays")}
-          error={weekdays.fieldState.error?.message}
+          ref={ref}
+          error={fieldState.error?.message}
           options={formats.weekdays.map((value) => ({
             value,
             label: formats.shortWeekday(value),
           }))}
-          chosen={weekdays.field.value}
-          onPress={(weekday) =>
-            weekdays.field.onChange(xor(weekdays.field.value, [weekday]).sort())
-          }
+          chosen={weekdays}
+          onPress={(weekday) => onChange(xor(weekdays, [weekday]).sort())}
         />
       )}
       {repeat !== "none" && (

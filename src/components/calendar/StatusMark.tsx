@@ -9,7 +9,11 @@ const { red, green, paper } = palettes.light;
 const CROSS = "M14 14L86 86M86 14L14 86";
 
 /** Drawn over an event's picture: a cross if it is cancelled, a tick if it is done. */
-export function StatusMark({ item }: { item: AgendaItem }): ReactNode {
+export function StatusMark({
+  item,
+}: {
+  item: Pick<AgendaItem, "done" | "cancelled">;
+}): ReactNode {
   if (!item.done && !item.cancelled) return null;
   return (
     <Svg

@@ -12,6 +12,7 @@ import { OrderedCard, type Ordering } from "../form/OrderedCard";
 import { Segments } from "../form/Segments";
 import { TextField } from "../form/TextField";
 import { Column, Inline } from "../Layout";
+import { BesidePicture } from "../pictures/BesidePicture";
 import { PictureButton } from "../pictures/PictureButton";
 import { Text } from "../Text";
 
@@ -39,19 +40,29 @@ function Options({
         });
         return (
           <Inline key={id}>
-            <PictureButton
-              id={options?.[option]?.pictureId ?? null}
-              side={size.button}
-              name={label}
-              onPress={() => setPictureTarget(`${name}.${option}.pictureId`)}
-            />
             <Column fill>
-              <TextField
-                hideLabel
-                control={control}
-                name={`${name}.${option}.text`}
-                label={label}
-              />
+              <BesidePicture
+                picture={
+                  <PictureButton
+                    id={options?.[option]?.pictureId ?? null}
+                    side={size.button}
+                    name={label}
+                    onPress={() =>
+                      setPictureTarget(`${name}.${option}.pictureId`)
+                    }
+                  />
+                }
+              >
+                <TextField
+                  hideLabel
+                  control={control}
+                  name={`${name}.${option}.text`}
+                  label={label}
+                  placeholder={t("surveyBuilder.optionHint", {
+                    number: option + 1,
+                  })}
+                />
+              </BesidePicture>
             </Column>
             {fields.length > 2 && (
               <IconButton

@@ -11,19 +11,23 @@ import { durationWords } from "@/utils/words";
 import { OrderedCard, type Ordering } from "../form/OrderedCard";
 import { TextField } from "../form/TextField";
 import { Icon } from "../Icon";
-import { Column, Inline } from "../Layout";
+import { Inline } from "../Layout";
+import { BesidePicture } from "../pictures/BesidePicture";
 import { PictureButton } from "../pictures/PictureButton";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 
 type Props = Ordering & {
   control: Form<InstructionValues>["control"];
+  /** The step that was just added, and takes the keyboard. */
+  addedId: string | null;
   onPicture: (stepId: string) => void;
   onTimer: (index: number) => void;
 };
 
 export const StepCard = memo(function StepCard({
   control,
+  addedId,
   onPicture,
   onTimer,
   ...ordering
@@ -53,24 +57,27 @@ export const StepCard = memo(function StepCard({
         </Sortable.Handle>
       }
     >
-      <Inline gap="md">
-        <PictureButton
-          id={step.pictureId}
-          side={80}
-          name={name}
-          onPress={() => onPicture(step.id)}
-        />
-        <Column fill>
-          <TextField
-            multiline
-            hideLabel
-            control={control}
-            name={`steps.${index}.text`}
-            label={name}
-            placeholder={t("instructionEditor.stepHint")}
+      <BesidePicture
+        picture={
+          <PictureButton
+            id={step.pictureId}
+            side={80}
+            name={name}
+            onPress={() => onPicture(step.id)}
           />
-        </Column>
-      </Inline>
+        }
+      >
+        <TextField
+          multiline
+          hideLabel
+          control={control}
+          name={`steps.${index}.text`}
+          label={name}
+          autoFocus={step.id === addedId}
+          selectTextOnFocus={step.text === t("instructionEditor.photoStep")}
+          placeholder={t("instructionEditor.stepHint")}
+        />
+      </BesidePicture>
       <Touchable
         aria-label={`${timer}, ${name}`}
         style={styles.timer}

@@ -37,7 +37,15 @@ export function StepList({ editor, page }: Props): ReactNode {
     name: "steps",
   });
   const [timerIndex, setTimerIndex] = useState<number | null>(null);
+  const [addedId, setAddedId] = useState<string | null>(null);
   const room = limits.steps - fields.length;
+
+  function addStep(): void {
+    const id = system.newId();
+    setAddedId(id);
+    // The form would focus before the sortable list has drawn the card.
+    append(blankStep(id), { shouldFocus: false });
+  }
 
   const removeStep = useCallback(
     async (index: number) => {
@@ -77,6 +85,7 @@ export function StepList({ editor, page }: Props): ReactNode {
         renderItem={({ index }) => (
           <StepCard
             control={control}
+            addedId={addedId}
             index={index}
             isLast={index === fields.length - 1}
             onMove={move}
@@ -98,7 +107,7 @@ export function StepList({ editor, page }: Props): ReactNode {
             label={t("instructionEditor.addStep")}
             icon="add"
             tone="amber"
-            onPress={() => append(blankStep(system.newId()))}
+            onPress={addStep}
           />
           <Button
             label={t("instructionEditor.fromPhotos")}

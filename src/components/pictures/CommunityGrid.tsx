@@ -72,7 +72,7 @@ export function CommunityGrid({ header, onPick }: Props): ReactNode {
           onPress={() => onPick(item.id)}
         >
           <Picture id={item.id} style={styles.picture} />
-          <Text centered numberOfLines={2}>
+          <Text centered numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {item.label}
           </Text>
         </Touchable>

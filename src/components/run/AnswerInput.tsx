@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { radius, size, space } from "@/constants/theme";
+import { useHasLargeText, useIsLandscape } from "@/hooks/layout";
 import { usePalette } from "@/utils/use-palette";
 import { Input } from "../form/Input";
 import { Icon } from "../Icon";
@@ -68,6 +69,8 @@ export function AnswerInput({
   onChange,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const minHeight = useIsLandscape() ? 128 : 160;
+  const hasLargeText = useHasLargeText();
   if (question.type === "text") {
     return (
       <Input
@@ -88,7 +91,7 @@ export function AnswerInput({
             key={answer}
             label={t(`survey.${answer}`)}
             isChosen={value === answer}
-            style={styles.thumb}
+            style={[styles.thumb, { minHeight }]}
             onPress={() => onChange(answer)}
           >
             <Icon
@@ -110,7 +113,7 @@ export function AnswerInput({
             <Tile
               label={option}
               isChosen={value === option}
-              style={styles.option}
+              style={[styles.option, hasLargeText && styles.stacked]}
               onPress={() => onChange(option)}
             >
               {pictureId ?
@@ -134,12 +137,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 2,
   },
-  thumb: { minHeight: 160, justifyContent: "center" },
+  thumb: { justifyContent: "center" },
   option: {
     minHeight: size.runnerButton,
     flexDirection: "row",
     paddingRight: space.xxl,
   },
+  stacked: { flexDirection: "column", alignItems: "flex-start" },
   label: { flexShrink: 1 },
   tick: { position: "absolute", top: space.sm, right: space.sm },
   text: { minHeight: 140 },

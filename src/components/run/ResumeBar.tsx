@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { radius, size, space } from "@/constants/theme";
 import { occurrenceOfRun } from "@/db/runs";
+import { useBarTextGrowth } from "@/hooks/layout";
 import { useRunInProgress } from "@/hooks/runs";
 import { usePalette } from "@/utils/use-palette";
 import { Icon } from "../Icon";
@@ -16,6 +17,7 @@ export function ResumeBar(): ReactNode {
   const navigation = useNavigation();
   const palette = usePalette();
   const found = useRunInProgress();
+  const growth = useBarTextGrowth();
   if (!found) return null;
   const { run, title, steps, index } = found;
   const where = t("run.stepOf", { number: index + 1, total: steps.length });
@@ -37,10 +39,17 @@ export function ResumeBar(): ReactNode {
           side={size.target}
         />
         <View style={styles.words}>
-          <Text variant="action" color="onBlue" numberOfLines={1}>
+          <Text
+            variant="action"
+            color="onBlue"
+            numberOfLines={1}
+            maxFontSizeMultiplier={growth}
+          >
             {title}
           </Text>
-          <Text color="onBlue">{where}</Text>
+          <Text color="onBlue" maxFontSizeMultiplier={growth}>
+            {where}
+          </Text>
         </View>
         <Icon name="start" color="onBlue" size={24} />
       </Touchable>

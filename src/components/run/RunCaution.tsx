@@ -5,12 +5,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { AgendaItem } from "@/db/agenda";
 import { useWhenWords } from "@/hooks/agenda";
+import { useIsCramped } from "@/hooks/layout";
 import { useReadAloud } from "@/hooks/speech";
 import { useSteadyPress } from "@/hooks/steady-press";
 import { asSentences } from "@/utils/words";
 import { Emblem } from "../Badge";
 import { Button } from "../Button";
 import { statusTones } from "../calendar/StatusBadge";
+import { StatusMark } from "../calendar/StatusMark";
 import { Column, Inline } from "../Layout";
 import { ListenButton } from "../ListenButton";
 import { Thumbnail } from "../pictures/Picture";
@@ -33,14 +35,19 @@ export function RunCaution({ item, caution, onGoOn }: Props): ReactNode {
   });
   const spoken = asSentences(title, message);
   useReadAloud(spoken);
+  const side = useIsCramped() ? 88 : 136;
   return (
     <Stage
       style={shield}
       lead={
         <>
           <Inline gap="lg" style={styles.signs}>
-            <Thumbnail id={item.pictureId} fallback="upcoming" side={120} />
-            <Emblem icon={status} tone={statusTones[status]} size={120} />
+            <Thumbnail id={item.pictureId} fallback="upcoming" side={side}>
+              <StatusMark item={item} />
+            </Thumbnail>
+            {!item.done && !item.cancelled && (
+              <Emblem icon={status} tone={statusTones[status]} size={side} />
+            )}
           </Inline>
           <Heading variant="step" centered>
             {title}

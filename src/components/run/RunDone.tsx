@@ -3,7 +3,7 @@ import { dueOrNext } from "@picture-steps/core/status";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { radius, space } from "@/constants/theme";
 import { useMinute } from "@/context/clock";
 import { useOwner, useToday } from "@/context/owner";
@@ -15,8 +15,10 @@ import { usePalette } from "@/utils/use-palette";
 import { asSentences } from "@/utils/words";
 import { Button } from "../Button";
 import { StatusBadge } from "../calendar/StatusBadge";
+import { StatusMark } from "../calendar/StatusMark";
 import { Icon } from "../Icon";
 import { Column } from "../Layout";
+import { ListenButton } from "../ListenButton";
 import { Page } from "../Page";
 import { Thumbnail } from "../pictures/Picture";
 import { Row } from "../Row";
@@ -39,13 +41,25 @@ function useGoHome(): () => void {
   };
 }
 
-function Reward({ message }: { message: string }): ReactNode {
+type Finished = { pictureId: string | null };
+
+function Reward({
+  pictureId,
+  message,
+}: Finished & { message: string }): ReactNode {
+  const { green } = usePalette();
+  const side = useWindowDimensions().height < 700 ? 136 : 220;
   const { t } = useTranslation();
   return (
     <Column style={styles.reward}>
-      <View style={[styles.disc, { backgroundColor: usePalette().green }]}>
-        <Icon name="done" color="onGreen" size={72} />
-      </View>
+      {pictureId ?
+        <Thumbnail id={pictureId} side={side}>
+          <StatusMark item={{ done: true, cancelled: false }} />
+        </Thumbnail>
+      : <View style={[styles.disc, { backgroundColor: green }]}>
+          <Icon name="done" color="onGreen" size={72} />
+        </View>
+      }
       <Heading variant="step">{t("run.done")}</Heading>
       <Text variant="body" color="inkSoft" centered role="status">
         {message}
@@ -55,7 +69,7 @@ function Reward({ message }: { message: string }): ReactNode {
 }
 
 /** Leads from Submit to Upcoming. Its moment on screen also keeps a second tap off the tabs. */
-export function SurveySent(): ReactNode {
+export function SurveySent({ pictureId }: Finished): ReactNode {
   const { t } = useTranslation();
   const goHome = useEffectEvent(useGoHome());
   useEffect(() => {
@@ -65,12 +79,15 @@ export function SurveySent(): ReactNode {
   useReadAloud(t("run.done"));
   return (
     <Page centered>
-      <Reward message={t("survey.thanks")} />
+      <Reward pictureId={pictureId} message={t("survey.thanks")} />
     </Page>
   );
 }
 
-export function RunDone({ title }: { title: string }): ReactNode {
+export function RunDone({
+  title,
+  pictureId,
+}: Finished & { title: string }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { steady, shield } = useSteadyPress();
@@ -94,7 +111,7 @@ export function RunDone({ title }: { title: string }): ReactNode {
   return (
     <Stage
       style={shield}
-      lead={<Reward message={message} />}
+      lead={<Reward pictureId={pictureId} message={message} />}
       footer={
         <Button
           large
@@ -121,12 +138,13 @@ export function RunDone({ title }: { title: string }): ReactNode {
           </Row>
         </>
       )}
+      <ListenButton text={spoken ?? message} />
     </Stage>
   );
 }
 
 const styles = StyleSheet.create({
-  reward: { alignItems: "center", paddingVertical: space.lg },
+  reward: { alignItems: "center", paddingVertical: space.xs },
   disc: {
     width: 136,
     height: 136,

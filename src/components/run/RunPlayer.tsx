@@ -2,7 +2,7 @@ import { limits } from "@picture-steps/core/limits";
 import { answerFault } from "@picture-steps/core/runs";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { space } from "@/constants/theme";
 import { useOwner } from "@/context/owner";
 import type { RunStart } from "@/db/run-start";
@@ -10,45 +10,26 @@ import { useOpenRun } from "@/hooks/runs";
 import { useReadAloud } from "@/hooks/speech";
 import { useSteadyPress } from "@/hooks/steady-press";
 import { asSentences } from "@/utils/words";
-import { Badge } from "../Badge";
 import { Failure } from "../Banner";
 import { Button } from "../Button";
-import { FillBar } from "../FillBar";
-import { Column, Inline } from "../Layout";
+import { Inline } from "../Layout";
 import { ListenButton } from "../ListenButton";
 import { Picture } from "../pictures/Picture";
 import { Stage } from "../Stage";
 import { Text } from "../Text";
 import { AnswerInput } from "./AnswerInput";
+import { Position } from "./Position";
 import { RunDone, SurveySent } from "./RunDone";
 import { StepTimer } from "./StepTimer";
 
-/** Beyond this many, pieces get too small to tell apart. */
-const MOST_PIECES = 12;
-/** A longer text gets smaller type, to leave its picture room. */
-const LONG_TEXT = 80;
-
-type PositionProps = { number: number; count: number; label: string };
-
-function Position({ number, count, label }: PositionProps): ReactNode {
-  const { t } = useTranslation();
+/** A longer text gets smaller type, to leave its picture and timer room. */
+function Words({ text }: { text: string }): ReactNode {
+  const isLow = useWindowDimensions().height < 600;
+  const isLong = text.length > (isLow ? 30 : 80);
   return (
-    <Inline gap="md">
-      {useOwner().isClient && (
-        <Badge icon="preview" tone="amber" label={t("run.preview")} />
-      )}
-      <Column fill>
-        <FillBar
-          label={label}
-          share={number / count}
-          color="blue"
-          pieces={count > MOST_PIECES ? 1 : count}
-        />
-      </Column>
-      <Text variant="action" role="status">
-        {t("run.position", { number, total: count })}
-      </Text>
-    </Inline>
+    <Text variant={isLong ? "heading" : "step"} centered>
+      {text}
+    </Text>
   );
 }
 
@@ -94,8 +75,8 @@ export function RunPlayer({ start, onNext }: Props): ReactNode {
 
   if (run.isFinished) {
     return question && !isClient ?
-        <SurveySent />
-      : <RunDone title={start.title} />;
+        <SurveySent pictureId={start.pictureId} />
+      : <RunDone title={start.title} pictureId={start.pictureId} />;
   }
 
   function goOn(): void {
@@ -103,11 +84,7 @@ export function RunPlayer({ start, onNext }: Props): ReactNode {
     run.next();
   }
 
-  const words = (
-    <Text variant={text.length > LONG_TEXT ? "heading" : "step"} centered>
-      {text}
-    </Text>
-  );
+  const words = <Words text={text} />;
   return (
     <Stage
       style={shield}

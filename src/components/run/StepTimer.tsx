@@ -1,4 +1,4 @@
-import { SECOND } from "@picture-steps/core/days";
+import { SECOND, toIso } from "@picture-steps/core/days";
 import { clamp, noop } from "es-toolkit";
 import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -29,14 +29,17 @@ export function StepTimer({ seconds, startedAt, onRestart }: Props): ReactNode {
     wasOver.current = isOver;
   }, [isOver, sound]);
   useAnnouncement(isOver ? t("run.timeIsUp") : null);
-  const time = `${Math.floor(left / 60)}:${String(left % 60).padStart(2, "0")}`;
+  // As 1:59:56, 12:30 or 0:05.
+  const time = toIso(left * SECOND)
+    .slice(11, 19)
+    .replace(/^(00:)?0?/, "");
   return (
     <Inline fill>
       <Column gap="xs" fill>
         <FillBar
           label={t("run.timer")}
           share={left / seconds}
-          color="amberEdge"
+          color="amber"
           height={28}
         />
         <Inline style={styles.words}>

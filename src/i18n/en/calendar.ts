@@ -99,6 +99,8 @@ export const calendar = {
     off: "Reminders are off",
     offset_zero: "At the start",
     offset_other: "{{count}} minutes before",
+    fact_zero: "Reminder at the start",
+    fact_other: "Reminder {{count}} minutes before",
     duringRun:
       "You are in the middle of other steps. If you finish them first, you will be reminded again in 5 minutes.",
     openNow: "Open it now",
@@ -134,7 +136,6 @@ export const calendar = {
     useMine: "Use mine",
     forget: "Forget my change",
     deleted: "Deleted",
-    reminder: "Reminder: {{when}}",
     otherRecord: "A note of what was done or answered.",
   },
 };
