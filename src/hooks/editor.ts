@@ -10,6 +10,7 @@ import { readDraft, removeDraft, writeDraft } from "@/db/drafts";
 import { findRecord, type Editor } from "@/db/records";
 import { useAction } from "./actions";
 import { confirmLeaving } from "./confirmations";
+import { useDraftWriter } from "./drafts";
 import { reportFailure } from "./failures";
 import { useCheckedForm, type Form, type FormSchema } from "./forms";
 import { useSnapshot, type Query } from "./local-query";
@@ -79,6 +80,7 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
   const planner = usePlanner();
   const { database } = planner;
   const ownerId = useOwner().id;
+  const store = useDraftWriter();
   const addPhotos = useAddPhotos();
   const form = useCheckedForm(schema, draft?.values ?? stored);
   const [base, setBase] = useState({
@@ -103,18 +105,15 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
       };
       const isWorthKeeping =
         pictureTarget !== null || !isEqual(values, settled.current);
-      // On a full disk the form stays as it is, and Save says why it fails.
-      database
-        .write((db) =>
-          isWorthKeeping ?
-            writeDraft(db, { kind, id, ownerId, content })
-          : removeDraft(db, { kind, id })
-        )
-        .catch(noop);
+      store((db) =>
+        isWorthKeeping ?
+          writeDraft(db, { kind, id, ownerId, content })
+        : removeDraft(db, { kind, id })
+      );
     }
     keepDraft();
     return form.subscribe({ formState: { values: true }, callback: keepDraft });
-  }, [form, database, kind, id, ownerId, base, pictureTarget]);
+  }, [form, store, kind, id, ownerId, base, pictureTarget]);
 
   // One field's change can mend another's fault, as Once does for a missing weekday.
   const hasErrors = Object.keys(form.formState.errors).length > 0;

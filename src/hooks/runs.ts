@@ -21,6 +21,7 @@ import {
   type RunInProgress,
 } from "@/db/runs";
 import { useAction } from "./actions";
+import { useDraftWriter } from "./drafts";
 import { localKey } from "./keys";
 import { useLocalQuery, useSnapshot, type Query } from "./local-query";
 
@@ -61,7 +62,8 @@ export function useOpenRun({
   questions,
   place: first,
 }: RunStart): OpenRun {
-  const { save, database } = usePlanner();
+  const { save } = usePlanner();
+  const store = useDraftWriter();
   const { system } = useServices();
   const isRecorded = !useOwner().isClient;
 
@@ -94,8 +96,8 @@ export function useOpenRun({
       ownerId: run.ownerId,
       content: place,
     } as const;
-    if (isRecorded) database.write((db) => writeDraft(db, draft)).catch(noop);
-  }, [isRecorded, database, run, place]);
+    if (isRecorded) store((db) => writeDraft(db, draft));
+  }, [isRecorded, store, run, place]);
   useEffect(
     () => (isFinished ? undefined : system.keepAwake()),
     [isFinished, system]

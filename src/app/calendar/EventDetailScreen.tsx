@@ -48,7 +48,10 @@ function EventDetail({
           id={item.pictureId}
           label={title}
           fallback="upcoming"
-          style={[styles.picture, item.pictureId && { minHeight }]}
+          style={[
+            styles.picture,
+            item.pictureId ? { minHeight } : styles.empty,
+          ]}
         >
           <StatusMark item={item} />
         </Picture>
@@ -101,5 +104,6 @@ export function EventDetailScreen({
 }
 
 const styles = StyleSheet.create({
-  picture: { flexGrow: 1, minHeight: 96 },
+  picture: { flexGrow: 1 },
+  empty: { minHeight: 96, maxHeight: 200 },
 });
