@@ -81,7 +81,7 @@ export function AnswerTrend({
 }
 
 const styles = StyleSheet.create({
-  day: { minWidth: 60 },
+  day: { minWidth: 53 },
   line: { alignItems: "flex-start" },
   words: { flex: 1 },
 });

@@ -62,7 +62,7 @@ export function DoneChart({ period, bars }: Props): ReactNode {
       style={styles.still}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View style={styles.plot}>
+      <View style={[styles.plot, { paddingLeft: (slot - barWidth) / 2 }]}>
         {width > 0 && (
           <BarChart
             data={bars.map(({ planned }) => ({ value: planned }))}
@@ -74,7 +74,7 @@ export function DoneChart({ period, bars }: Props): ReactNode {
             maxValue={Math.max(1, ...bars.map(({ planned }) => planned))}
             barWidth={barWidth}
             spacing={slot - barWidth}
-            initialSpacing={(slot - barWidth) / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
             yAxisThickness={0}
