@@ -2,7 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useOwner } from "@/context/owner";
-import { usePlanner, usePlannerState, useSimpleView } from "@/context/planner";
+import {
+  useAccount,
+  usePlanner,
+  usePlannerState,
+  useSimpleView,
+} from "@/context/planner";
 import { forgetEndedLink } from "@/db/accounts";
 import { useAction } from "@/hooks/actions";
 import { useEndedLinks, useProblems, useUnsentCount } from "@/hooks/problems";
@@ -37,6 +42,7 @@ export function RemindersOffNotice(): ReactNode {
 function EndedLinkNotices(): ReactNode {
   const { t } = useTranslation();
   const { database, changed } = usePlanner();
+  const { role } = useAccount();
   const forget = useAction(async (id: string) => {
     await database.write((db) => forgetEndedLink(db, id));
     changed(["links"]);
@@ -49,7 +55,7 @@ function EndedLinkNotices(): ReactNode {
       icon="unlink"
       tone="amber"
       message={asSentences(
-        t("links.ended", { name: displayName }),
+        t("links.ended", { name: displayName, context: role }),
         unsentEdits > 0 && t("links.endedUnsent", { count: unsentEdits })
       )}
       action={{ label: t("common.ok"), onPress: () => forget.run(id) }}
