@@ -3,9 +3,8 @@ import { addDays, type Day } from "@picture-steps/core/days";
 import { occurrenceKey, occurrencesIn } from "@picture-steps/core/occurrences";
 import { spanOf } from "@picture-steps/core/planning-window";
 import { hasEnded, repeats } from "@picture-steps/core/series";
-import type { TrackedOccurrence } from "@picture-steps/core/status";
 import { and, eq } from "drizzle-orm";
-import { uniq } from "es-toolkit";
+import { partition, uniq } from "es-toolkit";
 import type { CalendarView } from "./agenda";
 import type { Db } from "./database";
 import { listEvents } from "./events";
@@ -15,11 +14,7 @@ import { instructions } from "./schema";
 
 type ClientView = CalendarView & { day: Day };
 
-export type ClientDays = ClientView &
-  Pick<ClientFacts, "eventZones" | "hasUnsent"> & {
-    /** Those of `day` and of the day before. */
-    occurrences: TrackedOccurrence[];
-  };
+export type ClientDays = ClientView & Omit<ClientFacts, "client">;
 
 export async function readClientDays(
   db: Db,
@@ -31,14 +26,19 @@ export async function readClientDays(
   const done = await readDoneKeys(db, id, events, range);
   const { start } = spanOf({ from: day, to: day }, tz);
   const coming = events.filter((event) =>
-    repeats(event) ? !hasEnded(event, start) : event.startAt.local >= day
+    repeats(event) ? !hasEnded(event, start, tz) : event.startAt.local >= day
   );
-  return {
-    ...view,
-    occurrences: occurrencesIn(events, spanOf(range, tz)).map((occurrence) => ({
+  const [today, yesterday] = partition(
+    occurrencesIn(events, spanOf(range, tz)).map((occurrence) => ({
       ...occurrence,
       done: done.has(occurrenceKey(occurrence)),
     })),
+    ({ startsAt }) => startsAt >= start
+  );
+  return {
+    ...view,
+    today,
+    yesterday,
     eventZones: uniq(coming.map(({ startAt }) => startAt.tz)),
     hasUnsent: (await countUnsent(db, id)) > 0,
   };

@@ -1,7 +1,9 @@
 import type { Client } from "@picture-steps/core/api/accounts";
-import { concernsOf, type Concern } from "@picture-steps/core/attention";
-import { DAY } from "@picture-steps/core/days";
-import { statusOf } from "@picture-steps/core/status";
+import {
+  concernsOf,
+  missedToday,
+  type Concern,
+} from "@picture-steps/core/attention";
 import { dayIn } from "@picture-steps/core/zones";
 import { sortBy } from "es-toolkit";
 import type { IconName } from "@/constants/icons";
@@ -37,23 +39,18 @@ export type ClientState = {
 
 function stateOf(
   client: Client,
-  { tz, day, occurrences, ...facts }: ClientDays,
+  days: ClientDays,
   now: number,
   formats: Formats
 ): ClientState {
-  const planned = occurrences.filter(
-    ({ startsAt, cancelled, done }) =>
-      dayIn(startsAt, tz) === day && (done || !cancelled)
-  );
-  // Last night's tablets count as missed only after midnight, and matter in the morning.
-  const recent = occurrences.filter(({ startsAt }) => startsAt > now - DAY);
-  const missed = recent
-    .filter((occurrence) => statusOf(occurrence, now) === "missed")
-    .map(({ details, startsAt }) => ({
-      title: details.title,
-      time: formats.time(startsAt, tz),
-      context: dayIn(startsAt, tz) < day ? "yesterday" : undefined,
-    }));
+  const facts = { ...days, client };
+  const { tz, day, today } = days;
+  const planned = today.filter(({ cancelled, done }) => done || !cancelled);
+  const missed = missedToday(facts, now).map(({ details, startsAt }) => ({
+    title: details.title,
+    time: formats.time(startsAt, tz),
+    context: dayIn(startsAt, tz) < day ? "yesterday" : undefined,
+  }));
   const words = {
     ...missed.at(0),
     name: client.displayName,
@@ -62,7 +59,7 @@ function stateOf(
     list: missed.map((each) => t("concerns.missed.line", each)).join("\n"),
   };
   const [gravest = "fine", ...others]: (Concern | "fine")[] = concernsOf(
-    { ...facts, client, today: recent },
+    facts,
     now
   );
   return {

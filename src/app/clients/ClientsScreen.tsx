@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { List } from "@/components/List";
 import { Loaded } from "@/components/Loaded";
 import { ClientRow } from "@/components/people/ClientRow";
+import { WhenReceived } from "@/components/people/WhenReceived";
 import { Row } from "@/components/Row";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
@@ -34,46 +35,51 @@ export function ClientsScreen(): ReactNode {
       left={null}
       right={{ label: t("common.add"), icon: "add", onPress: add }}
     >
-      <Loaded query={query}>
-        {() => (
-          <List
-            header={
-              <>
-                <ChangeNotices />
-                {clients.length === 0 && (
-                  <EmptyState icon="clients" message={t("clients.empty")}>
-                    <Button
-                      label={t("clients.add")}
-                      icon="add"
-                      tone="amber"
-                      onPress={add}
-                    />
-                  </EmptyState>
-                )}
-              </>
-            }
-            items={entries}
-            keyOf={(entry) =>
-              typeof entry === "string" ? entry : entry.client.id
-            }
-            kindOf={(entry) => typeof entry}
-            render={(entry) =>
-              typeof entry === "string" ?
-                <Section title={entry} />
-              : <ClientRow {...entry} isChosen={entry.client.id === owner.id} />
-            }
-            footer={
-              clients.length > 0 && (
-                <Row
-                  icon="upcoming"
-                  title={t("clients.ownCalendar")}
-                  onPress={() => openCalendar(null)}
-                />
-              )
-            }
-          />
-        )}
-      </Loaded>
+      <WhenReceived>
+        <Loaded query={query}>
+          {() => (
+            <List
+              header={
+                <>
+                  <ChangeNotices />
+                  {clients.length === 0 && (
+                    <EmptyState icon="clients" message={t("clients.empty")}>
+                      <Button
+                        label={t("clients.add")}
+                        icon="add"
+                        tone="amber"
+                        onPress={add}
+                      />
+                    </EmptyState>
+                  )}
+                </>
+              }
+              items={entries}
+              keyOf={(entry) =>
+                typeof entry === "string" ? entry : entry.client.id
+              }
+              kindOf={(entry) => typeof entry}
+              render={(entry) =>
+                typeof entry === "string" ?
+                  <Section title={entry} />
+                : <ClientRow
+                    {...entry}
+                    isChosen={entry.client.id === owner.id}
+                  />
+              }
+              footer={
+                clients.length > 0 && (
+                  <Row
+                    icon="upcoming"
+                    title={t("clients.ownCalendar")}
+                    onPress={() => openCalendar(null)}
+                  />
+                )
+              }
+            />
+          )}
+        </Loaded>
+      </WhenReceived>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { List } from "@/components/List";
 import { Loaded } from "@/components/Loaded";
 import { OwnerScreen } from "@/components/OwnerScreen";
+import { WhenReceived } from "@/components/people/WhenReceived";
 import { Thumbnail } from "@/components/pictures/Picture";
 import { PeriodSummary } from "@/components/progress/PeriodSummary";
 import { Row } from "@/components/Row";
@@ -45,37 +46,39 @@ export function ProgressScreen(): ReactNode {
   const { period, back, bars } = chosen;
   return (
     <OwnerScreen title={t("tabs.Progress")} left={null}>
-      <Loaded query={useProgress(bars)}>
-        {(progress) => (
-          <List
-            header={
-              <>
-                <PeriodSummary chosen={chosen} progress={progress} />
-                {progress.routines.length > 0 && (
-                  <Section title={t("progress.routines")} />
-                )}
-              </>
-            }
-            items={progress.routines}
-            keyOf={({ id }) => id}
-            render={({ id, title, pictureId, planned, done, runs }) => (
-              <Row
-                lead={<Thumbnail id={pictureId} fallback="upcoming" />}
-                title={title}
-                detail={
-                  planned > 0 ?
-                    t("progress.doneOf", { done, planned })
-                  : t("progress.startedTimes", { count: runs })
-                }
-                onPress={() =>
-                  navigation.navigate("RoutineHistory", { id, period, back })
-                }
-              />
-            )}
-            footer={<LookBack />}
-          />
-        )}
-      </Loaded>
+      <WhenReceived>
+        <Loaded query={useProgress(bars)}>
+          {(progress) => (
+            <List
+              header={
+                <>
+                  <PeriodSummary chosen={chosen} progress={progress} />
+                  {progress.routines.length > 0 && (
+                    <Section title={t("progress.routines")} />
+                  )}
+                </>
+              }
+              items={progress.routines}
+              keyOf={({ id }) => id}
+              render={({ id, title, pictureId, planned, done, runs }) => (
+                <Row
+                  lead={<Thumbnail id={pictureId} fallback="upcoming" />}
+                  title={title}
+                  detail={
+                    planned > 0 ?
+                      t("progress.doneOf", { done, planned })
+                    : t("progress.startedTimes", { count: runs })
+                  }
+                  onPress={() =>
+                    navigation.navigate("RoutineHistory", { id, period, back })
+                  }
+                />
+              )}
+              footer={<LookBack />}
+            />
+          )}
+        </Loaded>
+      </WhenReceived>
     </OwnerScreen>
   );
 }

@@ -52,7 +52,7 @@ export const support = {
       label_yesterday_one: "Missed yesterday: {{title}}",
       label_other: "{{count}} missed",
       label_yesterday_other: "{{count}} missed since yesterday",
-      advice: "Missed in the last 24 hours:\n{{list}}",
+      advice: "Missed:\n{{list}}",
       line: "{{title}}, today at {{time}}",
       line_yesterday: "{{title}}, yesterday at {{time}}",
     },
