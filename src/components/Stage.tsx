@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { size, space } from "@/constants/theme";
-import { useIsLandscape } from "@/hooks/layout";
+import { useIsKeyboardOpen, useIsLandscape } from "@/hooks/layout";
 import { Scroller } from "./Scroller";
 
 type Props = PropsWithChildren<{
@@ -25,16 +25,18 @@ export function Stage({
   children,
 }: Props): ReactNode {
   const isLandscape = useIsLandscape();
+  // Above a keyboard, the parts that stay in place would leave the field no room.
+  const isTyping = useIsKeyboardOpen();
   return (
     <View style={[styles.stage, isLandscape && styles.wideStage, style]}>
       {isLandscape && <Scroller key={contentKey}>{lead}</Scroller>}
       <View style={[styles.main, isLandscape && styles.wideMain]}>
-        {top}
+        {!isTyping && top}
         <Scroller key={contentKey}>
           {!isLandscape && lead}
           {children}
         </Scroller>
-        {footer}
+        {!(isTyping && isLandscape) && footer}
       </View>
     </View>
   );

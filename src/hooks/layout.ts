@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { clamp } from "es-toolkit";
-import { use } from "react";
-import { useWindowDimensions, type FlexStyle } from "react-native";
+import { use, useEffect, useState } from "react";
+import { Keyboard, useWindowDimensions, type FlexStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { textGrowth } from "@/constants/theme";
 
@@ -31,6 +31,18 @@ export function useTextRoom(width: number): FlexStyle {
 /** How far text may grow in a bar that does not scroll, so that the content keeps its room. */
 export function useBarTextGrowth(): number {
   return clamp(useWindowDimensions().width / 300, 1, 1.3);
+}
+
+export function useIsKeyboardOpen(): boolean {
+  const [isOpen, setOpen] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener("keyboardDidShow", () => setOpen(true)),
+      Keyboard.addListener("keyboardDidHide", () => setOpen(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return isOpen;
 }
 
 /** Keeps clear of a notch or the system's buttons in landscape. */
