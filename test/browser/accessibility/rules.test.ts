@@ -95,6 +95,16 @@ test("turning the phone keeps a draft and its open sheet, and leaving asks first
   await expect(field(page, "Title")).toHaveValue("Dentist");
 });
 
+test("what a toast says of a lost change stays on the screen after it", async ({
+  server,
+  openPhone,
+}) => {
+  const { page } = await openPhone((await addExtremes(server)).user);
+  await tap(page, "Hide this message");
+  await expect(page.getByText("Someone else changed")).toBeHidden();
+  await expect(button(page, /^One of your changes/)).toBeVisible();
+});
+
 for (const [reducedMotion, effect, transform, opacity] of [
   ["no-preference", "shrinks", "matrix(0.95, 0, 0, 0.95, 0, 0)", "1"],
   ["reduce", "only dims where motion is reduced", "none", "0.6"],
@@ -125,7 +135,7 @@ for (const [locale, time, date, firstWeekday] of [
     await expect(text(row(page, "Tea"), time)).toBeVisible();
     await expect(text(page, date)).toBeVisible();
 
-    const weekdays = text(page, /^(Sun|Mon)$/);
+    const weekdays = page.getByText(/^(Sun|Mon)$/);
     await tap(page, "Days");
     await expect(weekdays.first()).toHaveText(firstWeekday);
     const column = await weekdays.first().boundingBox();
