@@ -48,12 +48,14 @@ export function SwipeToDelete({
         </View>
       )}
     >
-      {children}
+      {/* With a mouse, the end of a swipe would also press the row. */}
+      <View style={isRevealed && styles.inert}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  inert: { pointerEvents: "none" },
   slot: { width: 112, paddingLeft: space.sm },
   panel: {
     flex: 1,
