@@ -1,10 +1,13 @@
 import { readFile } from "node:fs/promises";
 import { expect, test } from "../support/fixtures";
+import { button, field, text } from "../support/screen";
 import { axeFaults } from "./axe";
 import { displays, emulateDisplays } from "./display";
 import { layoutFaults } from "./layout-faults";
 import { walk, type Tour } from "./tour";
 import { tours } from "./tours";
+
+const softly = expect.configure({ soft: true });
 
 // The theme changes no layout, so axe sees each theme on one display.
 const themeOn = { small: "dark", portrait: "light" };
@@ -24,20 +27,22 @@ for (const [subject, tour] of Object.entries<Tour>(tours)) {
     const showOn = await emulateDisplays(page);
     if (person) await phone.signIn(person);
 
-    const faults: string[] = [];
     for await (const stop of walk(phone, server, tour.stops)) {
-      const note = (where: string, found: string[]) =>
-        faults.push(...found.map((fault) => `${stop} (${where}): ${fault}`));
       const target = /^Runner(?!.*dialog)/.test(stop) ? 64 : 48;
       for (const [name, display] of Object.entries(displays)) {
         const colorScheme = themeOn[name];
         if (colorScheme) await page.emulateMedia({ colorScheme });
-        await showOn(display);
-        note(name, await page.evaluate(layoutFaults, { ...display, target }));
-        if (colorScheme) note(colorScheme, await axeFaults(page));
+        // Lists measure their rows again some time after the display has changed.
+        await softly
+          .poll(async () => {
+            await showOn(display);
+            return page.evaluate(layoutFaults, { ...display, target });
+          }, `${stop} (${name})`)
+          .toEqual([]);
+        if (colorScheme)
+          softly(await axeFaults(page), `${stop} (${colorScheme})`).toEqual([]);
       }
     }
-    expect(faults).toEqual([]);
   });
 }
 
@@ -59,7 +64,7 @@ test("the measurements find each kind of fault", async ({ page }) => {
     <p dir="auto" style="width: 40px; overflow-wrap: break-word">Breakfast</p>
     <p dir="auto" style="width: 40px; overflow: hidden">Instructions</p>
     <p dir="auto" style="margin-bottom: -30px">Above</p>
-    <p dir="auto">Below</p>
+    <p dir="auto" style="color: #666">Below</p>
     <div style="overflow: auto; height: 10px"><p dir="auto" style="width: 400px">Wide</p></div>
   `);
   expect(
@@ -75,4 +80,22 @@ test("the measurements find each kind of fault", async ({ page }) => {
     "“Wide” is wider than its place",
     "“Wide” has no room to scroll in",
   ]);
+  expect(await axeFaults(page)).toContainEqual(
+    expect.stringMatching(/^color-contrast-enhanced/)
+  );
+});
+
+test("the displays scale text as a phone does", async ({ openPhone }) => {
+  const { page } = await openPhone(null);
+  const showOn = await emulateDisplays(page);
+  const withCode = button(page, "I have a code");
+  const indentOfWords = async () =>
+    (await text(withCode, "I have a code").boundingBox())!.x;
+
+  await showOn(displays.small);
+  const besideIcon = await indentOfWords();
+  await showOn(displays["small, 200% text"]);
+  expect(await indentOfWords()).toBeLessThan(besideIcon);
+  await expect(text(page, "E-mail")).toHaveCSS("font-size", "32px");
+  await expect(field(page, "E-mail")).toHaveCSS("font-size", "36px");
 });
