@@ -18,7 +18,7 @@ type Props = { period: Period; bars: Progress["bars"] };
 function Bar({ planned, done }: Tally): ReactNode {
   const { well, edge, divider, green } = usePalette();
   return (
-    <>
+    <View style={styles.bar}>
       <View
         style={[
           styles.planned,
@@ -34,7 +34,7 @@ function Bar({ planned, done }: Tally): ReactNode {
           },
         ]}
       />
-    </>
+    </View>
   );
 }
 
@@ -107,6 +107,7 @@ export function DoneChart({ period, bars }: Props): ReactNode {
 const styles = StyleSheet.create({
   still: { pointerEvents: "none" },
   plot: { height: HEIGHT, overflow: "hidden" },
+  bar: { flex: 1, overflow: "hidden", borderRadius: radius.cell },
   planned: { flex: 1, borderRadius: radius.cell, borderWidth: 1 },
   done: {
     position: "absolute",

@@ -11,7 +11,6 @@ import {
   tap,
   text,
 } from "../support/screen";
-import { at } from "../support/time";
 import { addMariaWith, openPageOf } from "./helpers";
 
 const simpleViewSwitch = (page: Page) =>
