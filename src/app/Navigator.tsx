@@ -1,5 +1,8 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
 import {
   useMemo,
   type ComponentProps,
@@ -74,10 +77,17 @@ const signInScreens = (
   </>
 );
 
+function useScreenOptions(): NativeStackNavigationOptions {
+  return {
+    headerShown: false,
+    animation: useReducedMotion() ? "none" : "default",
+  };
+}
+
 export function SignedOutNavigator(): ReactNode {
   return (
     <Navigation>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={useScreenOptions()}>
         {signInScreens}
       </Stack.Navigator>
     </Navigation>
@@ -124,10 +134,7 @@ export function AccountStack(): ReactNode {
   return (
     <Stack.Navigator
       screenLayout={screenLayout}
-      screenOptions={{
-        headerShown: false,
-        animation: isStill ? "none" : "default",
-      }}
+      screenOptions={useScreenOptions()}
     >
       {isSignedIn ?
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -47,6 +47,7 @@ export function useRunInProgress(): RunInProgress | null {
 
 export type OpenRun = {
   place: RunPlace;
+  isFinishing: boolean;
   isFinished: boolean;
   back: () => void;
   /** Finishes the run after its last step or question. */
@@ -126,6 +127,7 @@ export function useOpenRun({
 
   return {
     place,
+    isFinishing: finish.isBusy,
     isFinished,
     back: () => setPlace(at(place.position - 1, place)),
     next: () =>

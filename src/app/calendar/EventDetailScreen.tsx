@@ -20,6 +20,7 @@ import { useSimpleView } from "@/context/planner";
 import { useSessionPhase } from "@/context/session";
 import type { FoundItem } from "@/db/agenda";
 import { useAgendaItem, useStatus, useWhenWords } from "@/hooks/agenda";
+import { useDoneExpiry } from "@/hooks/expiry";
 import { useHasLargeText, useIsCramped } from "@/hooks/layout";
 import { useReadAloud } from "@/hooks/speech";
 import { asSentences } from "@/utils/words";
@@ -81,6 +82,7 @@ export function EventDetailScreen({
   const { t } = useTranslation();
   const ownerId = useOwner().id;
   const found = useAgendaItem(route.params);
+  useDoneExpiry(navigation.goBack, found.data?.item.done === true);
   const isSimple = useSimpleView();
   const canEdit = useSessionPhase() === "signedIn" && !isSimple;
   const edit = (): void =>

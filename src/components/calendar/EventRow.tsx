@@ -70,7 +70,7 @@ export const EventRow = memo(function EventRow({ item }: Props): ReactNode {
       }
       onPress={() => navigation.navigate("EventDetail", { eventId, date })}
     >
-      <StatusBadge item={item} />
+      {!item.done && <StatusBadge item={item} />}
       {instruction && (
         <Badge
           icon="steps"

@@ -19,15 +19,12 @@ import { Touchable } from "../Touchable";
 
 type Props = Ordering & {
   control: Form<InstructionValues>["control"];
-  /** The step that was just added, and takes the keyboard. */
-  addedId: string | null;
   onPicture: (stepId: string) => void;
   onTimer: (index: number) => void;
 };
 
 export const StepCard = memo(function StepCard({
   control,
-  addedId,
   onPicture,
   onTimer,
   ...ordering
@@ -73,7 +70,6 @@ export const StepCard = memo(function StepCard({
           control={control}
           name={`steps.${index}.text`}
           label={name}
-          autoFocus={step.id === addedId}
           selectTextOnFocus={step.text === t("instructionEditor.photoStep")}
           placeholder={t("instructionEditor.stepHint")}
         />

@@ -1,5 +1,5 @@
 import { limits } from "@picture-steps/core/limits";
-import { useCallback, useState, type ReactNode } from "react";
+import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Sortable from "react-native-sortables";
@@ -23,6 +23,9 @@ import { PicturePicker } from "../pictures/PicturePicker";
 import { StepCard } from "./StepCard";
 import { TimerSheet } from "./TimerSheet";
 
+/** The sortable list measures a new card out of sight, and focus would scroll there. */
+const PLACING_TIME = 300;
+
 type Props = { editor: RecordEditor<InstructionValues>; page: PageRef };
 
 export function StepList({ editor, page }: Props): ReactNode {
@@ -31,7 +34,7 @@ export function StepList({ editor, page }: Props): ReactNode {
   const pickPhotos = usePickPhotos();
   const addPhotos = useAddPhotos();
   const { form, pictureTarget, setPictureTarget } = editor;
-  const { control, getValues, setValue, formState } = form;
+  const { control, getValues, setValue, setFocus, formState } = form;
   const { fields, append, move, remove } = useFieldArray({
     control,
     name: "steps",
@@ -40,10 +43,18 @@ export function StepList({ editor, page }: Props): ReactNode {
   const [addedId, setAddedId] = useState<string | null>(null);
   const room = limits.steps - fields.length;
 
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      const index = getValues("steps").findIndex(({ id }) => id === addedId);
+      if (index >= 0 && getValues(`steps.${index}.text`) === "")
+        setFocus(`steps.${index}.text`);
+    }, PLACING_TIME);
+    return () => clearTimeout(timer);
+  }, [addedId, getValues, setFocus]);
+
   function addStep(): void {
     const id = system.newId();
     setAddedId(id);
-    // The form would focus before the sortable list has drawn the card.
     append(blankStep(id), { shouldFocus: false });
   }
 
@@ -85,7 +96,6 @@ export function StepList({ editor, page }: Props): ReactNode {
         renderItem={({ index }) => (
           <StepCard
             control={control}
-            addedId={addedId}
             index={index}
             isLast={index === fields.length - 1}
             onMove={move}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useOwner } from "@/context/owner";
 import { useBarTextGrowth } from "@/hooks/layout";
 import { Badge } from "../Badge";
@@ -10,9 +11,20 @@ import { Text } from "../Text";
 /** Beyond this many, pieces get too small to tell apart. */
 const MOST_PIECES = 12;
 
-type Props = { number: number; count: number; label: string };
+type Props = {
+  number: number;
+  count: number;
+  label: string;
+  /** Takes the bar's place, so that no answer moves under a finger. */
+  complaint: string | null;
+};
 
-export function Position({ number, count, label }: Props): ReactNode {
+export function Position({
+  number,
+  count,
+  label,
+  complaint,
+}: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Inline gap="md">
@@ -20,12 +32,17 @@ export function Position({ number, count, label }: Props): ReactNode {
         <Badge icon="preview" tone="amber" label={t("run.preview")} />
       )}
       <Column fill>
-        <FillBar
-          label={label}
-          share={number / count}
-          color="blue"
-          pieces={count > MOST_PIECES ? 1 : count}
-        />
+        {complaint ?
+          <View role="alert">
+            <Badge icon="warning" tone="red" label={complaint} />
+          </View>
+        : <FillBar
+            label={label}
+            share={number / count}
+            color="blue"
+            pieces={count > MOST_PIECES ? 1 : count}
+          />
+        }
       </Column>
       <Text
         variant="action"

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { AgendaItem } from "@/db/agenda";
 import { useWhenWords } from "@/hooks/agenda";
+import { useDoneExpiry } from "@/hooks/expiry";
 import { useIsCramped } from "@/hooks/layout";
 import { useReadAloud } from "@/hooks/speech";
 import { useSteadyPress } from "@/hooks/steady-press";
@@ -26,6 +27,7 @@ export function RunCaution({ item, caution, onGoOn }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { steady, shield } = useSteadyPress();
+  useDoneExpiry(navigation.goBack, caution === "done");
   const status =
     caution === "early" || caution === "practice" ? "coming" : caution;
   const title = t(`caution.${caution}.title`);

@@ -9,6 +9,7 @@ import { useMinute } from "@/context/clock";
 import { useOwner, useToday } from "@/context/owner";
 import { useSessionPhase } from "@/context/session";
 import { useAgenda, useWhenWords } from "@/hooks/agenda";
+import { useDoneExpiry } from "@/hooks/expiry";
 import { useReadAloud } from "@/hooks/speech";
 import { useSteadyPress } from "@/hooks/steady-press";
 import { usePalette } from "@/utils/use-palette";
@@ -25,7 +26,7 @@ import { Row } from "../Row";
 import { Stage } from "../Stage";
 import { Heading, Text } from "../Text";
 
-const TICK_SHOWN_FOR = 1.5 * SECOND;
+const TICK_SHOWN_FOR = 2 * SECOND;
 
 function useGoHome(): () => void {
   const navigation = useNavigation();
@@ -89,6 +90,8 @@ export function RunDone({
   pictureId,
 }: Finished & { title: string }): ReactNode {
   const { t } = useTranslation();
+  const goHome = useGoHome();
+  useDoneExpiry(goHome);
   const today = useToday();
   const { steady, shield } = useSteadyPress();
   const { isClient } = useOwner();
@@ -118,7 +121,7 @@ export function RunDone({
           label={t("run.home")}
           icon="upcoming"
           tone="blue"
-          onPress={steady(useGoHome())}
+          onPress={steady(goHome)}
         />
       }
     >

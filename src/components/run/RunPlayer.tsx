@@ -10,7 +10,6 @@ import { useOpenRun } from "@/hooks/runs";
 import { useReadAloud } from "@/hooks/speech";
 import { useSteadyPress } from "@/hooks/steady-press";
 import { asSentences } from "@/utils/words";
-import { Failure } from "../Banner";
 import { Button } from "../Button";
 import { Inline } from "../Layout";
 import { ListenButton } from "../ListenButton";
@@ -70,7 +69,7 @@ export function RunPlayer({ start, onNext }: Props): ReactNode {
   const spoken = step ? text : asSentences(text, ...choices);
   useReadAloud(
     run.isFinished ? null : (complaint ?? spoken),
-    asSentences(where, text)
+    complaint ?? asSentences(where, text)
   );
 
   if (run.isFinished) {
@@ -89,7 +88,14 @@ export function RunPlayer({ start, onNext }: Props): ReactNode {
     <Stage
       style={shield}
       contentKey={position}
-      top={<Position number={number} count={count} label={where} />}
+      top={
+        <Position
+          number={number}
+          count={count}
+          label={where}
+          complaint={complaint}
+        />
+      }
       lead={
         step?.pictureId ?
           <Picture
@@ -126,6 +132,7 @@ export function RunPlayer({ start, onNext }: Props): ReactNode {
                 "green"
               : "blue"
             }
+            isBusy={run.isFinishing}
             style={styles.next}
             onPress={fault ? () => setRefusedAt(position) : steady(goOn)}
           />
@@ -143,7 +150,6 @@ export function RunPlayer({ start, onNext }: Props): ReactNode {
           />
         </Inline>
       : step && <ListenButton text={spoken} />}
-      <Failure message={complaint} />
       {question && (
         <AnswerInput
           question={question}

@@ -98,8 +98,10 @@ test("words, pictures and timers follow their step as it is moved, and leave wit
   await answer(page, "Remove");
   await expectSteps("Rinse", "Brush");
 
+  await page.setViewportSize({ width: 390, height: 600 });
   await tap(page, "Add step");
   await expect(field(page, "Step 3")).toBeFocused();
+  await expect(field(page, "Step 3")).toBeInViewport();
   await tap(page, "Save");
   await expect(text(page, "Fill this in.")).toBeVisible();
   await tap(page, "Remove: Step 3");

@@ -86,8 +86,8 @@ test("tablets that were taken are ticked, and Start says so first", async ({
   await tap(page, "Start");
   await tap(page, "Done");
   await expect(text(page, "Walk")).toBeVisible();
-  await tap(page, "Back to my day");
 
+  // The Done screen does not outstay the morning.
   await page.clock.setFixedTime(instantAt("12:00"));
   await tap(page, "Dismiss");
 
