@@ -4,7 +4,7 @@ import { dueOrNext } from "@picture-steps/core/status";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AddButton } from "@/components/AddButton";
 import { AgendaList } from "@/components/calendar/AgendaList";
 import {
@@ -68,6 +68,7 @@ function Agenda({
 }): ReactNode {
   const isSimple = useSimpleView();
   const isLandscape = useIsLandscape();
+  const { height } = useWindowDimensions();
   const now = useMinute();
   const today = week.from;
   const items = useMemo(
@@ -76,22 +77,6 @@ function Agenda({
   );
   const current = useMemo(() => dueOrNext(all, now), [all, now]);
   const card = current && <NowCard item={current} />;
-  const notices = (
-    <>
-      <RemindersOffNotice />
-      <ChangeNotices />
-    </>
-  );
-  if (!card && items.length === 0) {
-    return (
-      <Page centered>
-        {notices}
-        <View style={styles.middle}>
-          <NothingPlanned />
-        </View>
-      </Page>
-    );
-  }
   return (
     <View style={styles.panes}>
       {isLandscape && card && (
@@ -104,13 +89,16 @@ function Agenda({
           items={items}
           header={
             <>
-              {notices}
+              <RemindersOffNotice />
+              <ChangeNotices />
               {!isLandscape && card}
             </>
           }
           footer={
             items.length === 0 ?
-              <NothingPlanned />
+              <View style={!card && !isLandscape && { paddingTop: height / 5 }}>
+                <NothingPlanned />
+              </View>
             : !isSimple && <WeekOnPaper week={week} />
           }
         />
@@ -165,5 +153,4 @@ export function UpcomingScreen(): ReactNode {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row" },
   pane: { flex: 1 },
-  middle: { flexGrow: 1, justifyContent: "center" },
 });

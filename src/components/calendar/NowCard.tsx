@@ -1,4 +1,4 @@
-import { HOUR } from "@picture-steps/core/days";
+import { DAY, HOUR } from "@picture-steps/core/days";
 import { timeLeft, type Status } from "@picture-steps/core/status";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
@@ -76,9 +76,11 @@ export function NowCard({ item }: Props): ReactNode {
           <StatusBadge item={item} showsComing />
           <Text variant={isStacked ? "step" : "heading"}>{details.title}</Text>
           <Text color="inkSoft">{when}</Text>
-          <Text variant="label" aria-live="off">
-            {time}
-          </Text>
+          {left < DAY && (
+            <Text variant="label" aria-live="off">
+              {time}
+            </Text>
+          )}
         </BesidePicture>
       </Touchable>
       <FillBar

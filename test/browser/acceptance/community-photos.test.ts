@@ -32,7 +32,8 @@ test("check 8: community photos reach the album and the picker, each only once",
 
   // A new photo shows that the next day's sync has run.
   await publish("blue");
-  await phone.jumpTo(instantAt("09:00"));
+  await page.clock.setFixedTime(instantAt("09:00"));
+  await phone.reconnect();
   await expect(offered).toHaveCount(3);
   expect(await phone.album()).toHaveLength(3);
 

@@ -1,9 +1,10 @@
-import { HOUR, weekdayOf } from "@picture-steps/core/days";
+import { weekdayOf } from "@picture-steps/core/days";
 import { dayIn, timeOf, toLocal } from "@picture-steps/core/zones";
 import * as make from "../../../dev/server/samples/records";
 import {
   expectPicture,
   expectReminders,
+  nowCard,
   openCalendarOf,
   turnTo,
 } from "../support/calendar";
@@ -22,7 +23,7 @@ import {
   tap,
   text,
 } from "../support/screen";
-import { at, instantAt, testStart } from "../support/time";
+import { at, instantAt } from "../support/time";
 
 const DURATION = "Minutes it takes (optional)";
 
@@ -155,12 +156,14 @@ test("an edit from another zone leaves the series on its own clock", async ({
   const alex = await server.addAccount();
   const startAt = at("10:00", -3);
   await addPlan(server, alex, { title: "Tablets", startAt, repeat: daily });
-  const timezoneId = "Asia/Kathmandu";
-  const next = testStart + HOUR;
+  const next = instantAt("10:00");
+  const timezoneId = ["Pacific/Pago_Pago", "Pacific/Kiritimati"].find(
+    (zone) => dayIn(next, zone) !== day(0)
+  )!;
   const phone = await openPhone(alex, { timezoneId });
   const { page } = phone;
 
-  await row(page, "Tablets").first().click();
+  await text(nowCard(page), "Tablets").click();
   await tap(page, "Edit");
   await expect(field(page, "Time")).toHaveValue(
     timeOf(toLocal(next, timezoneId))
