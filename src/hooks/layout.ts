@@ -16,6 +16,12 @@ export function useIsCramped(): boolean {
   return width / fontScale < 350;
 }
 
+/** Whether text is so large for this screen that words need a line of their own. */
+export function useHasLargeText(): boolean {
+  const { width, height, fontScale } = useWindowDimensions();
+  return Math.min(width, height) / fontScale < 250;
+}
+
 /** For words in a wrapping row: they take a new line where less than this, at usual text size, is left. */
 export function useTextRoom(width: number): FlexStyle {
   const growth = Math.min(useWindowDimensions().fontScale, textGrowth.label);
