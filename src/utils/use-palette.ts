@@ -1,6 +1,13 @@
-import { useColorScheme } from "react-native";
+import { Appearance } from "react-native";
+import { create } from "zustand";
 import { palettes, type Palette } from "@/constants/theme";
 
-export function usePalette(): Palette {
-  return useColorScheme() === "dark" ? palettes.dark : palettes.light;
+function systemPalette(): Palette {
+  return palettes[Appearance.getColorScheme() === "dark" ? "dark" : "light"];
 }
+
+// One listener serves every view. With useColorScheme, a browser leaves some in the old theme.
+export const usePalette: () => Palette = create<Palette>((set) => {
+  Appearance.addChangeListener(() => set(systemPalette(), true));
+  return systemPalette();
+});
