@@ -1,9 +1,5 @@
 import { DAY } from "@picture-steps/core/days";
-import { describe, expect } from "vitest";
-import { findRoutine } from "@/db/instructions";
-import { copyRoutine } from "@/sync/copy-routine";
-import { PictureNotHereError } from "@/sync/local-pictures";
-import * as make from "../../dev/server/samples/records";
+import { expect } from "vitest";
 import { onServer, sync, test } from "./support/household";
 import {
   failing,
@@ -13,6 +9,7 @@ import {
   online,
   onPath,
 } from "./support/network";
+import { addRoutine, colours, coloursOf } from "./support/routines";
 
 const patiently = { timeout: 20_000 };
 
@@ -20,42 +17,6 @@ async function addPictureEvent(phone, owner, colour) {
   const pictureId = await phone.addPhoto(owner, colour);
   await phone.addEvent(owner, { pictureId });
   return pictureId;
-}
-
-const colours = ["yellow", "red", "lime", "blue"];
-
-/** A routine with a picture in every place that can have one. */
-async function addRoutine(phone, owner) {
-  const [cover, first, second, option] = await Promise.all(
-    colours.map((colour) => phone.addPhoto(owner, colour))
-  );
-  const steps = [first, second].map((pictureId) => ({
-    text: "Do this",
-    pictureId,
-  }));
-  const { id } = await phone.put(make.instruction(owner, "Tea", steps, cover));
-  const question = {
-    type: "choice",
-    prompt: "How?",
-    options: ["Good", "Bad"],
-    optionPictureIds: [option, null],
-  };
-  await phone.put(make.survey(owner, id, [question]));
-  return id;
-}
-
-async function coloursOf(phone, owner, id) {
-  const { instruction, survey } = await phone.read((db) =>
-    findRoutine(db, owner.id, id)
-  );
-  const ids = [instruction, ...instruction.steps].map(
-    ({ pictureId }) => pictureId
-  );
-  return Promise.all(
-    [...ids, survey.questions[0].optionPictureIds[0]].map((id) =>
-      phone.shows(owner, id)
-    )
-  );
 }
 
 test("a routine that was never opened shows every picture offline, also after an update moves the app", async ({
@@ -184,91 +145,4 @@ test("a photo that nothing came to use never leaves the phone, and is removed a 
     await phone.planner.folder.names(),
     phone.tripsTo("/pictures"),
   ]).toEqual([[], []]);
-});
-
-describe("copying a routine", () => {
-  const copy = (phone, from, id, to, withPhotos) =>
-    phone.save(async (editor) =>
-      copyRoutine(
-        phone.planner,
-        editor,
-        await findRoutine(editor.db, from.id, id),
-        to.id,
-        withPhotos
-      )
-    );
-
-  test("gives the client a survey and pictures of their own", async ({
-    user,
-    carer,
-    phone,
-    carerPhone,
-  }) => {
-    const id = await copy(
-      carerPhone,
-      carer,
-      await addRoutine(carerPhone, carer),
-      user,
-      true
-    );
-    await sync(carerPhone, phone);
-    expect(await coloursOf(phone, user, id)).toEqual(colours);
-  });
-
-  test("makes a copy that outlives the link to the original", async ({
-    server,
-    user,
-    carer,
-    phone,
-    carerPhone,
-  }) => {
-    const original = await addRoutine(phone, user);
-    await sync(phone, carerPhone);
-    const id = await copy(carerPhone, user, original, carer, true);
-    await server.unlink(carer, user);
-    await carerPhone.sync();
-    expect(await coloursOf(carerPhone, carer, id)).toEqual(colours);
-    expect(await carerPhone.planner.folder.names()).toHaveLength(
-      colours.length
-    );
-  });
-
-  test("without photos passes none on", async ({
-    server,
-    user,
-    carer,
-    carerPhone,
-  }) => {
-    const id = await copy(
-      carerPhone,
-      carer,
-      await addRoutine(carerPhone, carer),
-      user,
-      false
-    );
-    await carerPhone.sync();
-    expect(await onServer(server, user, "instruction")).toMatchObject([
-      {
-        id,
-        pictureId: null,
-        steps: [{ pictureId: null }, { pictureId: null }],
-      },
-    ]);
-    expect(await onServer(server, user, "picture")).toEqual([]);
-  });
-
-  test("is refused whole while a picture has not arrived", async ({
-    user,
-    carer,
-    phone,
-    carerPhone,
-  }) => {
-    const id = await addRoutine(phone, user);
-    carerPhone.network = onPath("/media", offline);
-    await sync(phone, carerPhone);
-    await expect(copy(carerPhone, user, id, carer, true)).rejects.toThrow(
-      PictureNotHereError
-    );
-    expect(await carerPhone.records("instruction")).toHaveLength(1);
-  });
 });

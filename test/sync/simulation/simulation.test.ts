@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { afterAll, test, vi } from "vitest";
 import { startServer } from "../../server/harness";
 import { live } from "./history";
@@ -6,9 +6,9 @@ import { expectPromisesKept } from "./promises";
 import { anyHistory } from "./steps";
 import { createWorld } from "./world";
 
-const { MODE, HISTORIES, SEED } = process.env;
-const numRuns = Number(HISTORIES ?? (MODE === "thorough" ? 5000 : 50));
-const seed = Number(SEED ?? 1);
+const usualRuns = import.meta.env.MODE === "thorough" ? 5000 : 50;
+const numRuns = Number(process.env.HISTORIES ?? usualRuns);
+const seed = Number(process.env.SEED ?? 1);
 
 // PostgreSQL does not crash here, so its commits need not wait for the disk.
 vi.stubEnv("PGOPTIONS", "-c synchronous_commit=off");

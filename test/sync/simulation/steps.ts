@@ -1,5 +1,5 @@
 import { DAY } from "@picture-steps/core/days";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 /** The user's two phones come first, then one for each support person. */
 const phone = fc.nat(3);

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { addDays, toIso } from "@picture-steps/core/days";
 import type {
   CalendarEvent,
