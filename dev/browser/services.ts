@@ -5,6 +5,7 @@ import { sound } from "@/services/device/sound";
 import { databases } from "@/services/device/sqlite";
 import { system } from "@/services/device/system";
 import type { Services } from "@/services/services";
+import type { Region } from "@/services/system";
 import { createBackgroundWork } from "./background";
 import { withFileLimit } from "./databases";
 import { DateTimeInput } from "./DateTimeInput";
@@ -18,6 +19,13 @@ import { tokens } from "./tokens";
 
 // `npm run dev` names its API. The export is served by the API itself, on any port.
 const apiUrl = process.env.EXPO_PUBLIC_DEV_API_URL ?? location.origin;
+
+/** A browser names no first weekday, so it is taken from the locale. */
+function region(): Region {
+  const found = system.region();
+  const { firstDay } = new Intl.Locale(found.locale).getWeekInfo();
+  return { ...found, firstWeekday: firstDay % 7 };
+}
 
 /** The phone's own adapters where they work in a browser, and stand-ins for the rest. */
 export function createBrowserServices(
@@ -37,7 +45,7 @@ export function createBrowserServices(
     },
     gallery,
     notifier,
-    system: { ...system, openSettings, reveal: async () => {} },
+    system: { ...system, region, openSettings, reveal: async () => {} },
     sound,
     background: createBackgroundWork(() => backgroundJob(services)),
     documents,
