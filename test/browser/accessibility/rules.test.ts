@@ -12,7 +12,7 @@ import {
   tap,
   text,
 } from "../support/screen";
-import { at } from "../support/time";
+import { at, instantAt } from "../support/time";
 import { displays, emulateDisplays } from "./display";
 import { addExtremes } from "./extremes";
 
@@ -95,14 +95,16 @@ test("turning the phone keeps a draft and its open sheet, and leaving asks first
   await expect(field(page, "Title")).toHaveValue("Dentist");
 });
 
-test("what a toast says of a lost change stays on the screen after it", async ({
+test("a lost change is still shown after its toast has gone", async ({
   server,
   openPhone,
 }) => {
-  const { page } = await openPhone((await addExtremes(server)).user);
-  await tap(page, "Hide this message");
+  const { page, jumpTo } = await openPhone((await addExtremes(server)).user);
+  const notice = button(page, /^One of your changes/);
+  await notice.waitFor();
+  await jumpTo(instantAt("09:05"));
   await expect(page.getByText("Someone else changed")).toBeHidden();
-  await expect(button(page, /^One of your changes/)).toBeVisible();
+  await expect(notice).toBeVisible();
 });
 
 for (const [reducedMotion, effect, transform, opacity] of [

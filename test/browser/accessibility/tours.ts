@@ -1,4 +1,7 @@
 // Every screen, sheet and dialog, and the way to it.
+import { removeLink } from "@picture-steps/server/accounts/links";
+import { accounts } from "@picture-steps/server/db/schema/accounts";
+import { edited } from "../support/plans";
 import { fill, pickFiles } from "../support/screen";
 import type { Server } from "../support/server";
 import { instantAt, today } from "../support/time";
@@ -35,6 +38,27 @@ const todaysCell = new RegExp(`day,? ${Number(today.slice(-2))} `);
 const goOffline: Move = (phone) => phone.goOffline();
 
 const ringIroning: Move = (phone) => phone.jumpTo(instantAt("09:30"));
+
+const accountOf = async (server: Server, name: string) =>
+  (await server.db.select().from(accounts)).find(({ displayName }) =>
+    displayName.startsWith(name)
+  )!;
+
+const deleteInstruction: Move = async (phone, server) => {
+  const user = await accountOf(server, "Alexandra");
+  const [record] = await server.records(user, "instruction");
+  await server.save(user, [
+    edited({ type: "instruction", record }, { deleted: true }),
+  ]);
+  await phone.reconnect();
+};
+
+const endLink: Move = async (phone, server) => {
+  const user = await accountOf(server, "Alexandra");
+  const support = await accountOf(server, "Margaret");
+  await removeLink(server.db, user.id, support.id);
+  await phone.reconnect();
+};
 
 // prettier-ignore
 export const tours = {
@@ -140,6 +164,7 @@ export const tours = {
       ["InstructionEditor: picture sheet", ["Close", /^Add a picture/], /not allowed to use the camera/],
       ["InstructionEditor: failure dialog", ["Close", pickBrokenPhoto], "That did not work"],
       ["Phones: offline", ["OK", "Cancel", "Settings", goOffline, "Signed-in phones"], "Try again"],
+      ["Day: empty", ["Back", "Upcoming", "Days", todaysCell], /^Nothing is planned for this day/],
     ],
   },
   "the longest texts": {
@@ -166,10 +191,14 @@ export const tours = {
     person: async (server) => (await addExtremes(server)).support,
     stops: [
       ["Settings: longest", ["Settings"], /^Margaret/],
-      ["Clients: longest", ["Clients"], /missed$/],
+      ["Clients: longest", ["Clients"], /^Missed: /],
       ["Client: longest", [/^More about Alexandra/], "End link"],
       ["Upcoming: longest client", ["Back", /^Alexandra/], /’s calendar$/],
       ["CopyToClients: photos sheet", ["Instructions", /^Laundry/, "Copy to clients", "Copy to all clients"], "Copy without them"],
+      ["Instruction: delete dialog", ["Close", "Back", "Delete"], /events use it/],
+      ["Instruction: gone", ["Cancel", deleteInstruction], /^This is not planned any more/],
+      ["Instruction: link ended", [endLink], "Link ended"],
+      ["Clients: link ended", ["Back", "Clients"], /^You are no longer linked to/],
     ],
   },
 } satisfies Record<string, Tour>;
