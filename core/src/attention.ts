@@ -2,7 +2,7 @@
 import type { Client } from "./api/accounts";
 import { DAY } from "./days";
 import { missedAt, statusOf, type TrackedOccurrence } from "./status";
-import { dayIn, toLocal } from "./zones";
+import { toLocal } from "./zones";
 
 const RUNNING_OUT = 2 * DAY;
 
@@ -18,25 +18,22 @@ export type Concern =
 export type ClientFacts = {
   client: Client;
   today: TrackedOccurrence[];
-  yesterday?: TrackedOccurrence[];
+  yesterday: TrackedOccurrence[];
   /** The zones that the client's coming events keep their times in. */
   eventZones: string[];
   /** Whether the support person's own phone still holds edits for this client. */
   hasUnsent: boolean;
 };
 
-/** What has become missed today. Late evening's events do so only after midnight. */
-export function missedToday(
-  { client, today, yesterday = [] }: ClientFacts,
+/** What became missed in the last 24 hours, so that the morning shows last night's tablets. */
+export function missedLately(
+  { today, yesterday }: ClientFacts,
   now: number
 ): TrackedOccurrence[] {
-  return [...yesterday, ...today].filter((occurrence) => {
-    const tz = client.tz ?? occurrence.details.startAt.tz;
-    return (
-      statusOf(occurrence, now) === "missed" &&
-      dayIn(missedAt(occurrence), tz) === dayIn(now, tz)
-    );
-  });
+  return [...yesterday, ...today].filter(
+    (occurrence) =>
+      statusOf(occurrence, now) === "missed" && now - missedAt(occurrence) < DAY
+  );
 }
 
 /** What needs attention, gravest first. */
@@ -54,7 +51,7 @@ export function concernsOf(facts: ClientFacts, now: number): Concern[] {
     remindersRanOut: runsOutAt <= now,
     remindersRunningOut:
       runsOutAt > now && runsOutAt - now < RUNNING_OUT && isHalfUsed,
-    missed: missedToday(facts, now).length > 0,
+    missed: missedLately(facts, now).length > 0,
     otherZone:
       tz !== null &&
       eventZones.some((zone) => toLocal(now, zone) !== toLocal(now, tz)),

@@ -16,7 +16,7 @@ import { readDoneKeys } from "./outcomes";
 import { isLive } from "./records";
 import { runs } from "./schema";
 
-export type RoutineTally = Tally & {
+type RoutineTally = Tally & {
   /** An instruction's id, or that of an event which has none. */
   id: string;
   title: string;

@@ -1,7 +1,7 @@
 import type { Client } from "@picture-steps/core/api/accounts";
 import {
   concernsOf,
-  missedToday,
+  missedLately,
   type Concern,
 } from "@picture-steps/core/attention";
 import { dayIn } from "@picture-steps/core/zones";
@@ -46,7 +46,7 @@ function stateOf(
   const facts = { ...days, client };
   const { tz, day, today } = days;
   const planned = today.filter(({ cancelled, done }) => done || !cancelled);
-  const missed = missedToday(facts, now).map(({ details, startsAt }) => ({
+  const missed = missedLately(facts, now).map(({ details, startsAt }) => ({
     title: details.title,
     time: formats.time(startsAt, tz),
     context: dayIn(startsAt, tz) < day ? "yesterday" : undefined,

@@ -40,7 +40,7 @@ test.each([
   ["an event that is still waiting", today("10:00")],
   ["an event that is done", today("08:00", { done: true })],
   ["an event that is cancelled", today("08:00", { cancelled: true })],
-  ["what was already missed yesterday", yesterday("21:00")],
+  ["what was missed over a day ago", yesterday("08:00")],
   ["a full calendar that was just topped up", reminders(-1, 30)],
   ["reminders for two more days", reminders(-200, 48)],
   ["another zone with the same time", { tz: "Europe/Athens" }],
@@ -62,11 +62,7 @@ test.each([
   ["no reminders left", reminders(-72, 0), "remindersRanOut"],
   ["few reminders left", reminders(-40, 30), "remindersRunningOut"],
   ["a missed event", today("08:00"), "missed"],
-  [
-    "an event of last night that waited past midnight",
-    yesterday("22:00"),
-    "missed",
-  ],
+  ["an event missed last night", yesterday("20:00"), "missed"],
   ["a phone abroad", { tz: NEW_YORK }, "otherZone"],
   [
     "changes that the phone has not fetched",

@@ -25,7 +25,7 @@ test("the Client List says who needs attention, gravest first", async ({
     make.event(ada, { title: "Dinner", startAt: at("18:00") }),
     make.event(cleo, { title: "Dinner", startAt: at("18:00", 1) }),
     make.event(dev, { title: "Shower", startAt: at("08:00", -1) }),
-    make.event(dev, { title: "Tablets", startAt: at("22:00", -1) }),
+    make.event(dev, { title: "Tablets", startAt: at("20:00", -1) }),
   ]);
   async function report(
     client: typeof ada,
@@ -72,5 +72,5 @@ test("the Client List says who needs attention, gravest first", async ({
   await phone.jumpTo(instantAt("20:30"));
   await expect(row(page, "Ada")).toContainText("Missed: Dinner");
   await tap(page, "More about Dev");
-  await expect(text(page, "Missed: Tablets, yesterday at 22:00")).toBeVisible();
+  await expect(text(page, "Missed: Tablets, yesterday at 20:00")).toBeVisible();
 });

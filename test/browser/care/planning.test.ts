@@ -90,7 +90,7 @@ test("every screen says whose calendar is open, and a preview records nothing", 
   await addPlan(server, maria, { title: "Team meeting", startAt: at("14:00") });
   const phone = await openPhone(maria);
   const { page } = phone;
-  const banner = button(page, /^Alex’s calendar/);
+  const banner = text(page, "Alex’s calendar");
   async function expectBannerOn(title: string | RegExp) {
     await expect(heading(page, title).first()).toBeVisible();
     await expect(banner).toBeVisible();
