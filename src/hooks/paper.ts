@@ -11,11 +11,16 @@ import { useOwner } from "@/context/owner";
 import { usePlanner } from "@/context/planner";
 import { readAgenda } from "@/db/agenda";
 import { listSurveyResults } from "@/db/answers";
+import { creditsOf } from "@/db/credits";
 import { summariseInstructions } from "@/db/instructions";
 import { findPictures } from "@/db/pictures";
 import { listRuns } from "@/db/runs";
 import { t } from "@/i18n/i18n";
-import { instructionPage, weekPage } from "@/utils/paper/pages";
+import {
+  instructionPage,
+  weekPage,
+  type PaperPicture,
+} from "@/utils/paper/pages";
 import { runsTable } from "@/utils/paper/runs-table";
 import { durationWords } from "@/utils/words";
 
@@ -33,13 +38,16 @@ export function usePaper(): Paper {
 
   async function printablePictures(
     holders: { pictureId: string | null }[]
-  ): Promise<Map<string | null, string>> {
+  ): Promise<Map<string | null, PaperPicture>> {
     const ids = compact(uniq(holders.map(({ pictureId }) => pictureId)));
-    const found = new Map<string | null, string>();
+    const credits = await database.read((db) => creditsOf(db, ids));
+    const found = new Map<string | null, PaperPicture>();
     for (const { id, localPath } of await database.read((db) =>
       findPictures(db, owner.id, ids)
     )) {
-      if (localPath) found.set(id, await folder.printable(localPath));
+      if (!localPath) continue;
+      const source = await folder.printable(localPath);
+      found.set(id, { source, credit: credits.get(id) });
     }
     return found;
   }

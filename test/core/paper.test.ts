@@ -89,12 +89,12 @@ describe("the table of runs", () => {
 describe("printed pages", () => {
   const text = `"></title><b>Tom & Åsa's`;
   const escaped = "&quot;&gt;&lt;/title&gt;&lt;b&gt;Tom &amp; Åsa&#39;s";
-  const tile = { picture: text, text, note: text };
+  const tile = { picture: { source: text, credit: text }, text, note: text };
   const plain = (text, fields) => ({ text, note: "", ...fields });
 
   test.each([
-    ["week", weekPage(text, [{ name: text, tiles: [tile] }]), 6],
-    ["instruction", instructionPage(text, [tile]), 5],
+    ["week", weekPage(text, [{ name: text, date: text, tiles: [tile] }]), 8],
+    ["instruction", instructionPage(text, [tile]), 6],
   ])("keep all that was typed as text on the %s page", (_, html, places) => {
     expect(html).not.toContain("<b>");
     expect(html.split(escaped)).toHaveLength(places + 1);
@@ -102,7 +102,7 @@ describe("printed pages", () => {
 
   test("number the steps, and draw no picture for a step without one", () => {
     const html = instructionPage("Tea", [
-      plain("Boil", { picture: "data:image/png;base64,AA" }),
+      plain("Boil", { picture: { source: "data:image/png;base64,AA" } }),
       plain("Pour"),
     ]);
     expect(html).toMatch(/>1<.*<img.*Boil.*>2<.*Pour/);
@@ -113,6 +113,7 @@ describe("printed pages", () => {
     const html = weekPage("Week", [
       {
         name: "Tuesday",
+        date: "5 Jan",
         tiles: [plain("Lunch"), plain("Swim", { isCancelled: true })],
       },
     ]);

@@ -1,9 +1,11 @@
 // Printed pages. Every text that a person typed passes through `escape`.
-import { escape } from "es-toolkit";
+import { compact, escape, uniq } from "es-toolkit";
 
-/** `picture` is a `data:` address. */
-export type PaperTile = {
-  picture?: string;
+/** `source` is a `data:` address. */
+export type PaperPicture = { source: string; credit?: string | null };
+
+type PaperTile = {
+  picture?: PaperPicture;
   text: string;
   note: string;
   isCancelled?: boolean;
@@ -14,7 +16,9 @@ const css = `
   @page { margin: 12mm }
   * { box-sizing: border-box }
   body { font: 12pt/1.2 system-ui, sans-serif; color: #000; margin: 0; overflow-wrap: anywhere }
-  h1 { font-size: 22pt; margin: 0 0 3mm }
+  header { display: flex; align-items: baseline; gap: 6mm; margin-bottom: 3mm }
+  header small { max-width: 40%; font-size: 7pt; text-align: right }
+  h1 { flex: 1; font-size: 22pt; margin: 0 }
   h2 { font-size: 12pt; margin: 0; flex: 0 0 28mm; white-space: nowrap }
   small { display: block; font-size: 0.8em; font-weight: 400 }
   section { display: flex; align-items: center; gap: 3mm; padding: 1.5mm 0; border-top: 1px solid #666; break-inside: avoid }
@@ -34,15 +38,16 @@ const css = `
   .step::after { content: ""; flex: none; width: 11mm; height: 11mm; border: 2px solid; border-radius: 2mm }
   .number { flex: 0 0 12mm; font-size: 26pt; font-weight: 700; text-align: center; white-space: nowrap }`;
 
-function page(title: string, sections: string[]): string {
+function page(title: string, tiles: PaperTile[], sections: string[]): string {
+  const credits = compact(uniq(tiles.map(({ picture }) => picture?.credit)));
   const head = `<meta charset="utf-8"><title>${escape(title)}</title><style>${css}</style>`;
-  return `<!doctype html><html><head>${head}</head><body><h1 dir="auto">${escape(title)}</h1>${sections.join("")}</body></html>`;
+  return `<!doctype html><html><head>${head}</head><body><header><h1 dir="auto">${escape(title)}</h1><small>${credits.map(escape).join("<br>")}</small></header>${sections.join("")}</body></html>`;
 }
 
 function content({ picture, text, note }: PaperTile): string {
   const image =
     picture ?
-      `<img alt="" src="${escape(picture)}">`
+      `<img alt="" src="${escape(picture.source)}">`
     : `<div class="blank"></div>`;
   return `${image}<div class="words" dir="auto">${escape(text)}<small>${escape(note)}</small></div>`;
 }
@@ -53,6 +58,7 @@ export function weekPage(
 ): string {
   return page(
     title,
+    days.flatMap(({ tiles }) => tiles),
     days.map(({ name, date, tiles }) => {
       const cells = tiles.map(
         (tile) =>
@@ -66,6 +72,7 @@ export function weekPage(
 export function instructionPage(title: string, steps: PaperTile[]): string {
   return page(
     title,
+    steps,
     steps.map(
       (step, index) =>
         `<section class="step"><div class="number">${index + 1}</div>${content(step)}</section>`

@@ -39,7 +39,7 @@ test.describe(() => {
     openPhone,
   }) => {
     const [maria, alex] = await addMariaWith(server, {});
-    const { page, album } = await openPhone(maria);
+    const { page, album, printed } = await openPhone(maria);
     await expect.poll(album).not.toEqual([]);
     await openTab(page, "Clients");
     const input = await countInput(page);
@@ -64,6 +64,14 @@ test.describe(() => {
     expect(instructionId).toBe(id);
     expect(steps.map(({ pictureId }) => pictureId)).not.toContain(null);
     expect(steps.some(({ durationSec }) => durationSec)).toBe(true);
+
+    await test.step("its pictures are credited on paper", async () => {
+      await expect(
+        row(page, "Brush teeth").last().locator("img")
+      ).toBeAttached();
+      await tap(page, "Print");
+      await expect.poll(() => printed.join()).toContain("OpenMoji");
+    });
   });
 });
 
