@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
-import { afterAll, test, vi } from "vitest";
-import { startServer } from "../../server/harness";
+import { vi } from "vitest";
+import { test } from "../support/household";
 import { live } from "./history";
 import { expectPromisesKept } from "./promises";
 import { anyHistory } from "./steps";
@@ -12,18 +12,16 @@ const seed = Number(process.env.SEED ?? 1);
 
 // PostgreSQL does not crash here, so its commits need not wait for the disk.
 vi.stubEnv("PGOPTIONS", "-c synchronous_commit=off");
-const server = await startServer();
-afterAll(server.close);
-const world = await createWorld(server);
 
 test(
   `nothing is lost or leaked in ${numRuns} histories of edits and faults (seed ${seed})`,
   { timeout: 0 },
-  () =>
-    fc.assert(
-      fc.asyncProperty(anyHistory, (history) =>
-        live(world, history).then(() => expectPromisesKept(world))
-      ),
-      { numRuns, seed }
-    )
+  async ({ server }) => {
+    const world = await createWorld(server);
+    const property = fc.asyncProperty(anyHistory, async (history) => {
+      await live(world, history);
+      await expectPromisesKept(world);
+    });
+    await fc.assert(property, { numRuns, seed });
+  }
 );
