@@ -5,7 +5,7 @@ import * as make from "../../dev/server/samples/records";
 import { createFakeDevice } from "../fakes/device";
 import { account, createFakeServer, login } from "../fakes/server";
 
-export const at = (time: string) => ({
+const at = (time: string) => ({
   local: `2027-03-10T${time}`,
   tz: "UTC",
 });

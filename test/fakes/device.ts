@@ -128,5 +128,3 @@ export function createFakeDevice(fetch: Services["fetch"]) {
   };
   return device;
 }
-
-export type FakeDevice = ReturnType<typeof createFakeDevice>;
