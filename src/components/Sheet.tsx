@@ -83,6 +83,8 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
             accessibilityLabel={null}
             enablePanDownToClose
             enableOverDrag={false}
+            // Room for an overdrag would let a browser scroll the heading out of sight.
+            overDragResistanceFactor={0}
             enableContentPanningGesture={false}
             enableDynamicSizing={false}
             snapPoints={fullHeight}

@@ -5,6 +5,7 @@ import {
   answer,
   button,
   checkbox,
+  dialog,
   field,
   fill,
   radio,
@@ -93,6 +94,63 @@ test("turning the phone keeps a draft and its open sheet, and leaving asks first
   await tap(page, "Cancel");
   await answer(page, "Keep editing");
   await expect(field(page, "Title")).toHaveValue("Dentist");
+});
+
+test("a long step can be read to its end without a swipe", async ({
+  server,
+  openPhone,
+}) => {
+  const { page } = await openPhone((await addExtremes(server)).user);
+  await tap(page, "Start");
+  await reach(page, "Step 1 of 3");
+  const timer = page.getByRole("timer");
+  await expect(timer).not.toBeInViewport();
+
+  await tap(page, "Show what is below");
+  await expect(timer).toBeInViewport();
+  await expect(button(page, "Show what is below")).toBeHidden();
+});
+
+test("a refused save brings the faulty date into view", async ({
+  server,
+  openPhone,
+}) => {
+  const { page } = await openPhone(await server.addAccount(), {
+    viewport: { width: 320, height: 568 },
+  });
+  await tap(page, "Add event");
+  await fill(page, { Title: "Dentist", Date: "2020-01-01" });
+  await field(page, "Description (optional)").scrollIntoViewIfNeeded();
+  await expect(field(page, "Date")).not.toBeInViewport();
+
+  await tap(page, "Save");
+  await expect(text(page, "That day has passed.")).toBeInViewport();
+});
+
+test("a sheet also closes by a tap outside, Escape or a pull on its handle", async ({
+  server,
+  openPhone,
+}) => {
+  const { page } = await openPhone(await server.addAccount());
+  const topOfClose = async () => (await button(page, "Close").boundingBox())!.y;
+  async function pullDown() {
+    await page.mouse.move(195, (await topOfClose()) - 12);
+    await page.mouse.down();
+    await page.mouse.move(195, 800, { steps: 5 });
+    await page.mouse.up();
+  }
+
+  await tap(page, "Add event");
+  for (const close of [
+    () => page.mouse.click(195, 2),
+    () => page.keyboard.press("Escape"),
+    pullDown,
+  ]) {
+    await tap(page, "Add a picture");
+    await expect.poll(topOfClose).toBeCloseTo(33, 0);
+    await close();
+    await expect(dialog(page), String(close)).toBeHidden();
+  }
 });
 
 test("a lost change is still shown after its toast has gone", async ({
