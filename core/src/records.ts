@@ -91,7 +91,7 @@ export const questionSchema = z
     error: "A choice needs at least 2 options",
   });
 
-export const surveySchema = base
+const surveySchema = base
   .extend({
     instructionId: field.id,
     createdBy: optionalId,
@@ -114,7 +114,7 @@ export const runSchema = base.extend({
   lastStepId: field.partId.nullable().default(null),
 });
 
-export const answerSchema = base.extend({
+const answerSchema = base.extend({
   runId: field.id,
   surveyId: field.id,
   answers: z
@@ -129,13 +129,13 @@ export const answerSchema = base.extend({
   submittedAt: field.instant,
 });
 
-export const markSchema = base.extend({
+const markSchema = base.extend({
   eventId: field.id,
   occurrenceDate: field.day,
   done: z.boolean(),
 });
 
-export const pictureSchema = base.extend({
+const pictureSchema = base.extend({
   remoteKey: z.string(),
   width: z.int(),
   height: z.int(),
@@ -144,7 +144,7 @@ export const pictureSchema = base.extend({
 /** The types whose losing edits are kept as conflicts. */
 export const plannedTypes = ["event", "instruction", "survey"] as const;
 
-export const conflictSchema = base.extend({
+const conflictSchema = base.extend({
   recordType: z.enum(plannedTypes),
   recordId: field.id,
   lostBy: field.id,
@@ -181,5 +181,4 @@ export type Survey = RecordOf<"survey">;
 export type Question = z.infer<typeof questionSchema>;
 export type Run = RecordOf<"run">;
 export type Answer = RecordOf<"answer">;
-export type Mark = RecordOf<"mark">;
 export type Conflict = RecordOf<"conflict">;

@@ -8,11 +8,10 @@ import { usePlanningWindow } from "@/hooks/agenda";
 import { plannedDay } from "@/hooks/event-values";
 import { useCheckedForm, useSubmit } from "@/hooks/forms";
 import { useOccurrenceActions } from "@/hooks/occurrence-actions";
-import { DateTimeField } from "../form/DateTimeField";
 import { Submit } from "../form/Submit";
-import { Inline } from "../Layout";
 import { Sheet } from "../Sheet";
 import { Text } from "../Text";
+import { WhenFields } from "./WhenFields";
 
 export function MoveDaySheet({
   item,
@@ -40,20 +39,7 @@ export function MoveDaySheet({
   return (
     <Sheet title={t("event.moveDay")} onClose={onClose}>
       <Text color="inkSoft">{t("event.moveDayHint")}</Text>
-      <Inline gap="md" wrap>
-        <DateTimeField
-          control={control}
-          name="date"
-          mode="date"
-          label={t("eventEditor.date")}
-        />
-        <DateTimeField
-          control={control}
-          name="time"
-          mode="time"
-          label={t("eventEditor.time")}
-        />
-      </Inline>
+      <WhenFields control={control} />
       <Submit action={submit} label={t("event.move")} icon="move" />
     </Sheet>
   );

@@ -17,7 +17,7 @@ import { Field } from "../form/Field";
 import { Segments } from "../form/Segments";
 import { SwitchRow } from "../form/SwitchRow";
 import { TextField } from "../form/TextField";
-import { Inline } from "../Layout";
+import { WhenFields } from "./WhenFields";
 
 /** What a support person should know about how the client will see this day and time. */
 function ClientNotes({ date }: { date: string }): ReactNode {
@@ -73,20 +73,7 @@ export function ScheduleFields({
   } = useController({ control, name: "weekdays" });
   return (
     <>
-      <Inline gap="md" wrap>
-        <DateTimeField
-          control={control}
-          name="date"
-          mode="date"
-          label={t("eventEditor.date")}
-        />
-        <DateTimeField
-          control={control}
-          name="time"
-          mode="time"
-          label={t("eventEditor.time")}
-        />
-      </Inline>
+      <WhenFields control={control} />
       {repeat === "none" && date === today && hasPassed && (
         <Banner
           icon="remindersOff"

@@ -143,7 +143,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     paddingRight: space.xxl,
   },
-  stacked: { flexDirection: "column", alignItems: "flex-start" },
+  stacked: {
+    flexDirection: "column",
+    alignItems: "flex-start",
+    paddingRight: space.sm,
+  },
   label: { flexShrink: 1 },
   tick: { position: "absolute", top: space.sm, right: space.sm },
   text: { minHeight: 140 },
