@@ -109,6 +109,12 @@ describe("attempts", () => {
     for (const n of range(12))
       expect(await outcome(login(email)), `sign-in ${n}`).toBe("ok");
   });
+
+  test("a burst of right passwords leaves nobody locked out", async () => {
+    const { email } = await server.addAccount({ password });
+    await Promise.all(range(30).map(() => login(email)));
+    expect(await outcome(login(email))).toBe("ok");
+  });
 });
 
 describe("tokens", () => {

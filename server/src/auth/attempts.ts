@@ -20,13 +20,13 @@ const allowed = {
 
 type Counter = [kind: keyof typeof allowed, ...whose: string[]];
 
-/** Counts in the database, so that the limit holds across servers. */
+/** Counts in the database, so that the limit holds across servers. A refused attempt is not counted. */
 export async function countAttempt(
   { db, jwtSecret }: Context,
   counter: Counter
 ): Promise<void> {
   const lapsed = sql`${attempts.expiresAt} <= now()`;
-  const [{ count }] = await db
+  const { rowCount } = await db
     .insert(attempts)
     .values({
       key: digest(jwtSecret, counter),
@@ -39,9 +39,9 @@ export async function countAttempt(
         count: sql`case when ${lapsed} then 1 else ${attempts.count} + 1 end`,
         expiresAt: sql`case when ${lapsed} then excluded.expires_at else ${attempts.expiresAt} end`,
       },
-    })
-    .returning();
-  if (count > allowed[counter[0]]) {
+      setWhere: sql`${lapsed} or ${attempts.count} < ${allowed[counter[0]]}`,
+    });
+  if (!rowCount) {
     throw new ApiError(
       "too_many_attempts",
       `Too many attempts. Try again in ${windowMinutes} minutes`
