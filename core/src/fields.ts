@@ -29,10 +29,19 @@ export const partId = requiredText(64);
 
 export const day = z.iso.date().regex(fourDigitYear);
 
-export const instant = z.iso.datetime().max(30).regex(fourDigitYear);
+export const instant = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((time) => time.replace("+00:00", "Z"))
+  .refine((time) => time.endsWith("Z"), "Must be in UTC")
+  .max(30)
+  .regex(fourDigitYear);
 
 export const localTime = z.iso
-  .datetime({ local: true, precision: -1 })
+  .datetime({
+    local: true,
+    precision: -1,
+    error: "Must look like 2027-01-07T08:00",
+  })
   .length(16)
   .regex(fourDigitYear);
 

@@ -9,6 +9,9 @@ export const runStates = ["in_progress", "completed", "abandoned"] as const;
 
 const optionalId = field.id.nullable().default(null);
 
+/** Set by the server, whatever was sent. */
+const createdBy = optionalId.catch(null);
+
 const base = z.object({
   id: field.id,
   ownerId: field.id,
@@ -20,7 +23,7 @@ const repeatSchema = z
   .object({
     kind: z.enum(repeatKinds),
     /** 0 is Sunday. */
-    weekdays: z.array(z.int().min(0).max(6)).max(7),
+    weekdays: z.array(z.int().min(0).max(6)).max(7).default([]),
   })
   .refine(({ kind, weekdays }) => kind !== "weekly" || weekdays.length > 0, {
     path: ["weekdays"],
@@ -50,8 +53,7 @@ const changedDaySchema = z.object({
 
 export const eventSchema = base.extend({
   ...eventDetailsSchema.shape,
-  /** Set by the server. */
-  createdBy: optionalId,
+  createdBy,
   /** What the series was on past days, oldest first; each holds through `until`. */
   earlier: z
     .array(eventDetailsSchema.extend({ until: field.day }))
@@ -74,18 +76,18 @@ export const instructionSchema = base.extend({
   steps: z.array(stepSchema).max(limits.steps),
 });
 
-export const questionSchema = z
-  .object({
-    id: field.partId,
-    type: z.enum(questionTypes),
-    prompt: field.requiredText(limits.prompt),
-    options: z.array(field.requiredText(limits.option)).max(limits.options),
-    /** In the order of `options`. */
-    optionPictureIds: z
-      .array(field.id.nullable())
-      .max(limits.options)
-      .optional(),
-  })
+export const questionSchema = z.object({
+  id: field.partId,
+  type: z.enum(questionTypes),
+  prompt: field.requiredText(limits.prompt),
+  options: z.array(field.requiredText(limits.option)).max(limits.options),
+  /** In the order of `options`. */
+  optionPictureIds: z.array(field.id.nullable()).max(limits.options).optional(),
+});
+
+/** Only a choice needs options. */
+const surveyQuestionSchema = questionSchema
+  .extend({ options: questionSchema.shape.options.default([]) })
   .refine(({ type, options }) => type !== "choice" || options.length >= 2, {
     path: ["options"],
     error: "A choice needs at least 2 options",
@@ -94,8 +96,8 @@ export const questionSchema = z
 const surveySchema = base
   .extend({
     instructionId: field.id,
-    createdBy: optionalId,
-    questions: z.array(questionSchema).max(limits.questions),
+    createdBy,
+    questions: z.array(surveyQuestionSchema).max(limits.questions),
   })
   .refine((survey) => survey.id === survey.instructionId, {
     path: ["id"],

@@ -11,6 +11,7 @@ import {
   longHistory,
   revs,
   statuses,
+  stored,
   sync,
 } from "./sync-support";
 
@@ -89,6 +90,8 @@ test.each([
   ["id", "7"],
   ["updatedAt", "2026-02-30T08:00:00Z"],
   ["updatedAt", "0000-01-01T00:00:00Z"],
+  ["updatedAt", "2026-01-01T08:00:00+02:00"],
+  ["repeat", { kind: "weekly" }],
   ["endDate", "2026-02-29"],
   ["startAt", { local: "2026-01-07T08:00", tz: "Europe/Atlantis" }],
 ])("%s %j is rejected, and blocks no other change", async (field, value) => {
@@ -114,6 +117,35 @@ test("an edit that follows rejected ones takes over their base, also on a repeat
   expect(statuses(reply)).toEqual(["rejected", "rejected", "applied"]);
   expect(await sync(user, [blank, stillBlank, corrected])).toEqual(reply);
   expect(revs(await everything(user))).toEqual([corrected.rev]);
+});
+
+test("times with +00:00, lists that do not apply and any createdBy are tidied", async () => {
+  const yesNo = { id: "easy", type: "yesno", prompt: "Easy?" };
+  const event = create("event", user, {
+    updatedAt: "2026-01-01T08:05:00.000400+00:00",
+    repeat: { kind: "daily" },
+    createdBy: "a script",
+  });
+  const survey = create("survey", user, {
+    updatedAt: "2026-01-01T08:05:00+00:00",
+    questions: [yesNo],
+  });
+  const emptyChoice = create("survey", user, {
+    questions: [{ ...yesNo, type: "choice" }],
+  });
+
+  const reply = await sync(user, [event, survey, emptyChoice]);
+
+  expect(statuses(reply)).toEqual(["applied", "applied", "rejected"]);
+  expect((await stored(user, event)).record).toMatchObject({
+    updatedAt: at(5),
+    repeat: { kind: "daily", weekdays: [] },
+    createdBy: user.id,
+  });
+  expect((await stored(user, survey)).record).toMatchObject({
+    updatedAt: at(5),
+    questions: [{ ...yesNo, options: [] }],
+  });
 });
 
 test("ids in capitals name the same record", async () => {
