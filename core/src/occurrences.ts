@@ -47,15 +47,17 @@ function eachScheduled(
   { first, days }: DayStrip,
   visit: (occurrence: Occurrence) => void
 ): void {
-  const changes = changesOf(event);
+  const { earlier, changedDays } = event;
+  const changes = changedDays.length > 0 ? changesOf(event) : null;
   let next = first;
-  for (const [index, details] of [...event.earlier, event].entries()) {
-    if (details !== event && event.earlier[index].until < days[0]) continue;
+  for (let index = 0; index <= earlier.length; index++) {
+    const past = earlier.at(index);
+    if (past && past.until < days[0]) continue;
+    const details = past ?? event;
     const { startAt, repeat, endDate } = details;
     const clock = Date.parse(`${startAt.local}:00Z`);
     const start = Math.floor(clock / DAY);
-    const until =
-      details === event ? Infinity : dayNumber(event.earlier[index].until);
+    const until = past ? dayNumber(past.until) : Infinity;
     const end = Math.min(
       repeat.kind === "none" ? start : Infinity,
       endDate ? dayNumber(endDate) : Infinity
@@ -69,7 +71,7 @@ function eachScheduled(
         continue;
       }
       const date = days[day - first];
-      const change = changes.get(date);
+      const change = changes?.get(date);
       if (change?.movedTo || change?.status === "removed") continue;
       visit({
         eventId: event.id,
@@ -120,7 +122,8 @@ export function eachOccurrence(
   for (const event of events) {
     if (event.deleted) continue;
     eachScheduled(event, { first, days }, visitInSpan);
-    movedOccurrences(event).forEach(visitInSpan);
+    if (event.changedDays.length > 0)
+      movedOccurrences(event).forEach(visitInSpan);
   }
 }
 

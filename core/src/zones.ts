@@ -12,9 +12,8 @@ type Zone = { clock: Intl.DateTimeFormat; days: Map<number, DayOffsets> };
 const zones = new Map<string, Zone>();
 
 function zoneNamed(tz: string): Zone {
-  // Intl ignores case, so a lower-case key keeps the cache to the real zones.
-  const key = tz.toLowerCase();
-  let zone = zones.get(key);
+  // Intl ignores case, so other spellings share one entry and cannot swell the cache.
+  let zone = zones.get(tz) ?? zones.get(tz.toLowerCase());
   if (!zone) {
     const clock = new Intl.DateTimeFormat("en-US", {
       timeZone: tz,
@@ -27,7 +26,7 @@ function zoneNamed(tz: string): Zone {
       second: "numeric",
     });
     zone = { clock, days: new Map() };
-    zones.set(key, zone);
+    zones.set(tz, zone).set(tz.toLowerCase(), zone);
   }
   return zone;
 }

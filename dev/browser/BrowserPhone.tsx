@@ -7,8 +7,11 @@ import { SystemSettings } from "./SystemSettings";
 
 const LOCK = "dev.phone";
 
-/** A phone's multi-line field grows with its text. */
-const phoneLikeFields = "textarea { field-sizing: content }";
+// On a phone, a multi-line field grows with its text, and a covered screen keeps its
+// size. A list on a screen of no size would measure empty rows and draw them all.
+const phoneLikeLayout = `
+  textarea { field-sizing: content }
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }`;
 
 type Turn = "unknown" | "waiting" | "ours";
 
@@ -54,7 +57,7 @@ export function BrowserPhone({
       )}
       {turn === "ours" && (
         <>
-          <style>{phoneLikeFields}</style>
+          <style>{phoneLikeLayout}</style>
           <Notices />
           <View style={styles.fill}>{children}</View>
           <SystemSettings />

@@ -2,6 +2,7 @@ import { addDays, type Day } from "@picture-steps/core/days";
 import type { CalendarEvent, EventDetails } from "@picture-steps/core/records";
 import { editEvent } from "@picture-steps/core/series";
 import { and, sql } from "drizzle-orm";
+import { rowAsJson, selectAsJson } from "./bulk";
 import type { Db } from "./database";
 import { findRecord, isLive, putRecord, type Editor } from "./records";
 import { events } from "./schema";
@@ -21,16 +22,15 @@ export function listEvents(
     sql`coalesce(${lastDay} >= ${first}, true)`,
     to ? sql`${startDay} <= ${addDays(to, 2)}` : undefined
   );
-  return db
-    .select()
-    .from(events)
-    .where(
-      and(
-        isLive(events, ownerId),
-        sql`(${isCurrent} or ${events.earlier} ->> '$[#-1].until' >= ${first} or ${events.changedDays} != '[]')`
-      )
-    )
-    .orderBy(events.title, events.id);
+  const isWanted = and(
+    isLive(events, ownerId),
+    sql`(${isCurrent} or ${events.earlier} ->> '$[#-1].until' >= ${first} or ${events.changedDays} != '[]')`
+  );
+  return selectAsJson(
+    db,
+    sql`${rowAsJson(events)} order by title, id`,
+    sql`${events} where ${isWanted}`
+  );
 }
 
 export type EventEdit = {

@@ -1,7 +1,7 @@
 import type { Day } from "@picture-steps/core/days";
 import type { Instruction, Survey } from "@picture-steps/core/records";
 import { and, eq, gte, isNull, or, sql } from "drizzle-orm";
-import { isAmong } from "./bulk";
+import { isAmong, jsonBoolean, selectAsJson } from "./bulk";
 import type { Db } from "./database";
 import { findRecord, isLive, putRecord, type Editor } from "./records";
 import { events, instructions } from "./schema";
@@ -16,34 +16,31 @@ export type InstructionSummary = {
   hasSurvey: boolean;
 };
 
+const hasSurvey = `exists (
+  select 1 from surveys where surveys.id = instructions.id
+  and surveys.owner_id = instructions.owner_id and not surveys.deleted)`;
+
+const summary = sql.raw(`json_object(
+  'id', id,
+  'title', title,
+  'deleted', ${jsonBoolean("deleted")},
+  'stepCount', json_array_length(steps),
+  'pictureId', coalesce(picture_id, (
+    select value ->> 'pictureId' from json_each(steps)
+    where value ->> 'pictureId' is not null limit 1)),
+  'hasSurvey', ${jsonBoolean(hasSurvey)})`);
+
 /** Deleted instructions are among them, since past runs still name those. */
 export function summariseInstructions(
   db: Db,
   ownerId: string,
   ids?: string[]
 ): Promise<InstructionSummary[]> {
-  return db
-    .select({
-      id: instructions.id,
-      title: instructions.title,
-      deleted: instructions.deleted,
-      stepCount: sql<number>`json_array_length(steps)`,
-      pictureId: sql<string | null>`coalesce(picture_id, (
-        select value ->> 'pictureId' from json_each(steps)
-        where value ->> 'pictureId' is not null limit 1))`,
-      hasSurvey: sql`exists (
-        select 1 from surveys where surveys.id = instructions.id
-        and surveys.owner_id = instructions.owner_id and not surveys.deleted)`.mapWith(
-        Boolean
-      ),
-    })
-    .from(instructions)
-    .where(
-      and(
-        eq(instructions.ownerId, ownerId),
-        ids && isAmong(instructions.id, ids)
-      )
-    );
+  const isWanted = and(
+    eq(instructions.ownerId, ownerId),
+    ids && isAmong(instructions.id, ids)
+  );
+  return selectAsJson(db, summary, sql`${instructions} where ${isWanted}`);
 }
 
 export async function listInstructions(

@@ -20,6 +20,8 @@ export function useLocalQuery<T>(
     queryKey,
     queryFn: () => database.read(read),
     subscribed: useIsFocused() || eager,
+    // Comparing a whole list costs more than redrawing the few rows in sight.
+    structuralSharing: queryKey[1] !== "agenda",
     // The last result stays up while the next loads, but never across calendars.
     placeholderData: (last, lastQuery) =>
       lastQuery?.queryKey[2] === queryKey[2] ? last : undefined,

@@ -19,7 +19,12 @@ import { confirmDeletion } from "./confirmations";
 import { reportFailure } from "./failures";
 
 export type OccurrenceActions = {
-  setDone: (item: AgendaItem, done: boolean) => void;
+  /** `show` is told the new state at once, and the old one again if saving fails. */
+  setDone: (
+    item: AgendaItem,
+    done: boolean,
+    show?: (done: boolean) => void
+  ) => void;
   setCancelled: (item: AgendaItem, cancelled: boolean) => void;
   move: (item: AgendaItem, to: number) => Promise<unknown>;
   /** Asks first, and answers whether the event was deleted. */
@@ -69,15 +74,19 @@ export function useOccurrenceActions(): OccurrenceActions {
       );
     }
     return {
-      async setDone(item, done) {
+      async setDone(item, done, show) {
         const question = questionBefore(
           item,
           done,
           cautionBefore(item, services.system.now(), tz)
         );
         if (question && !(await overlays.confirm(question))) return;
+        show?.(done);
         await save((editor) => markDone(editor, ownerId, item, done)).catch(
-          reportFailure
+          (error: unknown) => {
+            show?.(item.done);
+            reportFailure(error);
+          }
         );
       },
       setCancelled(item, cancelled) {

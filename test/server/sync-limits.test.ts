@@ -158,10 +158,20 @@ test("ids in capitals name the same record", async () => {
   expect(revs(await everything(user))).toEqual([change.rev]);
 });
 
+test("a phone in a zone that the server does not know still syncs", async () => {
+  const response = await user.request("POST", "/sync", {
+    since: "",
+    changes: [create("event", user)],
+    tz: "Etc/Unknown",
+  });
+  expect(statuses(response.json())).toEqual(["applied"]);
+  expect((await user.request("GET", "/account")).json().tz).toBeNull();
+});
+
 test.each([
   ["1000", 400, { changes: Array(limits.changesPerRequest + 1).fill({}) }],
   ["8 MB", 413, { changes: ["x".repeat(limits.requestBytes)] }],
-  ["tz", 400, { tz: "Europe/Atlantis" }],
+
   ["since", 400, { since: 7 }],
 ])(
   "a faulty request is refused whole, naming %s",

@@ -51,7 +51,7 @@ test("each restore makes cursors stale: the reply starts over and judges nothing
   expect((await sync(user, [], reply.cursor)).restored).toBe(true);
 });
 
-test.each(["", "7", "not a cursor", "\0", "bnVsbA", "W10"])(
+test.each(["7", "not a cursor", "\0", "bnVsbA", "W10"])(
   "the malformed cursor %j starts over",
   async (since) => {
     expect(await sync(user, [], since)).toMatchObject({

@@ -14,7 +14,8 @@ export const syncRequestSchema = z.object({
   since: z.string().max(1_000_000).nullable(),
   // Checked one by one, so that a bad change blocks no other.
   changes: z.array(z.unknown()).max(limits.changesPerRequest),
-  tz: field.timeZone.optional(),
+  // A zone that the server does not know must not cut a phone off from its calendar.
+  tz: field.timeZone.optional().catch(undefined),
   reminders: reminderReportSchema.optional(),
 });
 

@@ -18,7 +18,7 @@ export async function exchange(
   standing: Standing,
   { since, changes, tz, reminders }: z.infer<typeof syncRequestSchema>
 ): Promise<string> {
-  const acknowledged = since === null ? {} : readCursor(since, standing);
+  const acknowledged = since ? readCursor(since, standing) : {};
   const restored = acknowledged === null;
   const from = acknowledged ?? {};
   const pulledSeq = from[caller.accountId] ?? 0;
@@ -37,7 +37,7 @@ export async function exchange(
     outcomes.map(({ version }) => version)
   );
   const corrections = outcomes
-    .filter(({ asSent }) => !asSent || since === null)
+    .filter(({ asSent }) => !asSent || !since)
     .map(({ version: { type, rev, record } }) =>
       JSON.stringify({ type, rev, record })
     );
@@ -45,7 +45,7 @@ export async function exchange(
   const rest: Omit<SyncReply, "changes"> = {
     cursor: writeCursor(standing.restoreId, page.positions),
     more:
-      results.length < taken.length ||
+      results.length < changes.length ||
       owners.some(({ access, seq }) => page.positions[access] !== seq),
     results,
     owners: owners.map(({ id }) => id),

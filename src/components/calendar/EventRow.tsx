@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactNode } from "react";
+import { isEqual } from "es-toolkit";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { size } from "@/constants/theme";
@@ -25,20 +26,25 @@ function DoneBox({ item }: Props): ReactNode {
   const { t } = useTranslation();
   const { setDone } = useOccurrenceActions();
   const { steady, shield } = useSteadyPress();
+  // The box answers a tap before the list has been read again.
+  const [tapped, setTapped] = useState({ item, done: item.done });
+  const { done } = tapped.item === item ? tapped : item;
   return (
     <Touchable
       role="checkbox"
       aria-label={t("event.doneBox", { title: item.details.title })}
-      aria-checked={item.done}
+      aria-checked={done}
       style={[styles.box, shield]}
-      onPress={steady(() => setDone(item, !item.done))}
+      onPress={steady(() =>
+        setDone(item, !done, (done) => setTapped({ item, done }))
+      )}
     >
-      <TickBox ticked={item.done} meaning="done" />
+      <TickBox ticked={done} meaning="done" />
     </Touchable>
   );
 }
 
-export const EventRow = memo(function EventRow({ item }: Props): ReactNode {
+function OccurrenceRow({ item }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { remove } = useOccurrenceActions();
@@ -85,7 +91,9 @@ export const EventRow = memo(function EventRow({ item }: Props): ReactNode {
     : <SwipeToDelete key={item.key} onDelete={() => remove(item)}>
         {row}
       </SwipeToDelete>;
-});
+}
+
+export const EventRow = memo(OccurrenceRow, isEqual);
 
 const styles = StyleSheet.create({
   box: {

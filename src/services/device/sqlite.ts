@@ -3,39 +3,45 @@ import {
   deleteDatabaseAsync,
   openDatabaseAsync,
   type SQLiteDatabase,
+  type SQLiteStatement,
 } from "expo-sqlite";
 import type { DatabaseFiles, SqlConnection, SqlValue } from "../storage";
 
-async function query(
-  database: SQLiteDatabase,
-  sql: string,
-  params: SqlValue[]
-): Promise<SqlValue[][]> {
-  const statement = await database.prepareAsync(sql);
-  let rows: SqlValue[][];
-  try {
-    const result =
-      await statement.executeForRawResultAsync<Record<string, SqlValue>>(
-        params
-      );
-    rows = await result.getAllAsync();
-  } catch (error) {
-    // Finalizing a failed statement throws too, and would hide the cause.
-    await statement.finalizeAsync().catch(noop);
-    throw error;
-  }
-  await statement.finalizeAsync();
-  return rows;
+/** Keeps each statement prepared, which halves the trips to the native side.  */
+function connectionTo(database: SQLiteDatabase): SqlConnection {
+  const statements = new Map<string, SQLiteStatement>();
+  return {
+    async query(sql, params) {
+      const statement =
+        statements.get(sql) ?? (await database.prepareAsync(sql));
+      statements.set(sql, statement);
+      try {
+        const result =
+          await statement.executeForRawResultAsync<Record<string, SqlValue>>(
+            params
+          );
+        return await result.getAllAsync();
+      } catch (error) {
+        statements.delete(sql);
+        // Finalizing a failed statement throws too, and would hide the cause.
+        await statement.finalizeAsync().catch(noop);
+        throw error;
+      }
+    },
+    execute: (sql) => database.execAsync(sql),
+    async close() {
+      for (const statement of statements.values())
+        await statement.finalizeAsync();
+      statements.clear();
+      await database.closeAsync();
+    },
+  };
 }
 
 async function open(name: string): Promise<SqlConnection> {
   // By default two openers share a connection, and so each other's transactions.
   const database = await openDatabaseAsync(name, { useNewConnection: true });
-  return {
-    query: (sql, params) => query(database, sql, params),
-    execute: (sql) => database.execAsync(sql),
-    close: () => database.closeAsync(),
-  };
+  return connectionTo(database);
 }
 
 export const databases: DatabaseFiles = {

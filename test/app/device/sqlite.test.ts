@@ -28,7 +28,7 @@ beforeEach(() => {
   });
 });
 
-test("a query returns rows as arrays and frees its statement", async () => {
+test("a query returns rows as arrays and keeps its statement until closing", async () => {
   statement.executeForRawResultAsync.mockImplementationOnce(async (params) => ({
     getAllAsync: async () => [params],
   }));
@@ -36,6 +36,8 @@ test("a query returns rows as arrays and frees its statement", async () => {
   expect(await connection.query("select ?, ?", ["a", null])).toEqual([
     ["a", null],
   ]);
+  expect(statement.finalizeAsync).not.toHaveBeenCalled();
+  await connection.close();
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 
