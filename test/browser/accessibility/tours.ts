@@ -1,6 +1,7 @@
 // Every screen, sheet and dialog, and the way to it.
 import { removeLink } from "@picture-steps/server/accounts/links";
 import { accounts } from "@picture-steps/server/db/schema/accounts";
+import { password } from "../../../dev/server/samples/accounts";
 import { edited } from "../support/plans";
 import { fill, pickFiles } from "../support/screen";
 import type { Server } from "../support/server";
@@ -126,7 +127,7 @@ export const tours = {
       ["Phones: sign out dialog", [/^Sign this phone out/], "Sign this phone out?"],
       ["Credits", ["Cancel", "Back", "Picture credits"], /^Icons: /],
       ["DeleteAccount", ["Back", "Delete my account"], "Your password"],
-      ["DeleteAccount: dialog", [type({ "Your password": "picture-steps" }), "Delete my account"], "This cannot be undone."],
+      ["DeleteAccount: dialog", [type({ "Your password": password }), "Delete my account"], "This cannot be undone."],
       ["Settings: simple view dialog", ["Cancel", "Back", /^Simple view/], "Turn on simple view?"],
       ["Upcoming: simple view", ["Turn on"], "Unlock"],
       ["LeaveSimpleView", ["Unlock"], "Number"],
