@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { isEqual } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { isRunOpen } from "@/context/active-run";
+import { activeRun } from "@/context/active-run";
 import { overlays } from "@/context/overlays";
 import { usePlanner } from "@/context/planner";
 import { useReminderTaps } from "@/hooks/reminder-taps";
@@ -19,8 +19,11 @@ export function ReminderOpener(): ReactNode {
         { ownerId, instructionId, occurrence }
       : { ownerId, ...occurrence };
     const top = navigation.getState()?.routes.at(-1);
-    if (isRunOpen()) {
-      if (isEqual(top?.params, params)) return;
+    const run = activeRun();
+    const isSameOccurrence = isEqual(top?.params, params);
+    // A run without an event is practice, which gives way to the real one.
+    if (run?.eventId && isSameOccurrence) return;
+    if (run && !isSameOccurrence) {
       const wantsToSwitch = await overlays.confirm({
         icon: "reminder",
         tone: "amber",

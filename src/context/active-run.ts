@@ -1,18 +1,17 @@
+import type { Run } from "@picture-steps/core/records";
 import { useEffect } from "react";
 
-let openRuns = 0;
+const openRuns = new Set<Run>();
 
-/** Whether someone is in the middle of a run, which a reminder must not take over. */
-export function isRunOpen(): boolean {
-  return openRuns > 0;
+/** The run that someone is in the middle of, which a reminder must not take over. */
+export function activeRun(): Run | undefined {
+  return [...openRuns].at(-1);
 }
 
-export function useRunIsOpen(isOpen: boolean): void {
+export function useActiveRun(run: Run | null): void {
   useEffect(() => {
-    if (!isOpen) return;
-    openRuns += 1;
-    return () => {
-      openRuns -= 1;
-    };
-  }, [isOpen]);
+    if (!run) return;
+    openRuns.add(run);
+    return () => void openRuns.delete(run);
+  }, [run]);
 }

@@ -2,7 +2,7 @@ import { toIso } from "@picture-steps/core/days";
 import type { OccurrenceRef } from "@picture-steps/core/occurrences";
 import type { Answer, Run, Step } from "@picture-steps/core/records";
 import { resumeIndex, runStateAt } from "@picture-steps/core/runs";
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, gt } from "drizzle-orm";
 import { findAgendaItem, type CalendarView } from "./agenda";
 import type { Db } from "./database";
 import { removeDraft } from "./drafts";
@@ -46,6 +46,23 @@ export async function findResumableRun(
   );
 }
 
+/** Whether the routine was done from its start after this run was left, as after practice. */
+async function isOvertaken(db: Db, run: Run): Promise<boolean> {
+  const later = await db
+    .select({ id: runs.id })
+    .from(runs)
+    .where(
+      and(
+        isLive(runs, run.ownerId),
+        eq(runs.instructionId, run.instructionId),
+        eq(runs.state, "completed"),
+        gt(runs.startedAt, run.updatedAt)
+      )
+    )
+    .limit(1);
+  return later.length > 0;
+}
+
 export type RunInProgress = {
   run: Run;
   title: string;
@@ -64,7 +81,10 @@ export async function findRunInProgress(
     const occurrence = occurrenceOfRun(run);
     const item =
       occurrence && (await findAgendaItem(db, owner, occurrence))?.item;
-    const isSettled = occurrence && (!item || item.done || item.cancelled);
+    const isSettled =
+      occurrence ?
+        !item || item.done || item.cancelled
+      : await isOvertaken(db, run);
     if (!routine?.instruction.steps.length || isSettled) continue;
     const { title, steps } = routine.instruction;
     return { run, title, steps, index: resumeIndex(run, steps) };

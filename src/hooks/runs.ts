@@ -1,8 +1,9 @@
+import { remindsAt } from "@picture-steps/core/status";
 import { RESUME_TIME, runStateAt } from "@picture-steps/core/runs";
 import { useNavigation } from "@react-navigation/native";
 import { noop } from "es-toolkit";
 import { useEffect, useState } from "react";
-import { useRunIsOpen } from "@/context/active-run";
+import { useActiveRun } from "@/context/active-run";
 import { useTimed } from "@/context/clock";
 import { useOwner } from "@/context/owner";
 import { usePlanner } from "@/context/planner";
@@ -43,6 +44,19 @@ export function useRunInProgress(): RunInProgress | null {
     Boolean(data && runStateAt(data.run, now) === "in_progress")
   );
   return data && isResumable ? data : null;
+}
+
+/** Practice ticks nothing, so it reopens as the real run once the reminder is due and nobody is busy with it. */
+export function usePracticeEnd(
+  { item, run }: RunStart,
+  busyUntil: number,
+  reopen: () => void
+): void {
+  const dueAt = item && !run.eventId ? remindsAt(item) : Infinity;
+  const isOver = useTimed((now) => now >= Math.max(dueAt, busyUntil));
+  useEffect(() => {
+    if (isOver) reopen();
+  }, [isOver, reopen]);
 }
 
 export type OpenRun = {
@@ -103,7 +117,7 @@ export function useOpenRun({
     () => (isFinished ? undefined : system.keepAwake()),
     [isFinished, system]
   );
-  useRunIsOpen(!isFinished);
+  useActiveRun(isFinished ? null : run);
 
   // A Runner that is still open the next morning must not carry on yesterday's routine.
   const navigation = useNavigation();

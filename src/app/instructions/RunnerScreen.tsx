@@ -8,7 +8,7 @@ import { RunPlayer } from "@/components/run/RunPlayer";
 import type { AgendaItem } from "@/db/agenda";
 import type { RunStart } from "@/db/run-start";
 import { useAgendaItem } from "@/hooks/agenda";
-import { useRunStart } from "@/hooks/runs";
+import { usePracticeEnd, useRunStart } from "@/hooks/runs";
 import type { RouteProps } from "../routes";
 
 type WatchProps = { item: AgendaItem; onSettled: () => void };
@@ -34,6 +34,7 @@ function Runner({ start, reopen }: RunnerProps): ReactNode {
   const [caution, setCaution] = useState(start.caution);
   // From the first Next on, nothing interrupts.
   const [hasBegun, setBegun] = useState(false);
+  usePracticeEnd(start, caution ? 0 : Infinity, reopen);
   if (item && caution) {
     return (
       <RunCaution
@@ -46,7 +47,7 @@ function Runner({ start, reopen }: RunnerProps): ReactNode {
   return (
     <>
       {item && !hasBegun && <SettledWatch item={item} onSettled={reopen} />}
-      <RunPlayer start={start} onNext={() => setBegun(true)} />
+      <RunPlayer start={start} reopen={reopen} onNext={() => setBegun(true)} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { MINUTE, SECOND } from "@picture-steps/core/days";
 import { limits } from "@picture-steps/core/limits";
 import { answerFault } from "@picture-steps/core/runs";
 import { useState, type ReactNode } from "react";
@@ -6,7 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { space } from "@/constants/theme";
 import { useOwner } from "@/context/owner";
 import type { RunStart } from "@/db/run-start";
-import { useOpenRun } from "@/hooks/runs";
+import { useOpenRun, usePracticeEnd } from "@/hooks/runs";
 import { useReadAloud } from "@/hooks/speech";
 import { useSteadyPress } from "@/hooks/steady-press";
 import { asSentences } from "@/utils/words";
@@ -21,6 +22,9 @@ import { Position } from "./Position";
 import { RunDone, SurveySent } from "./RunDone";
 import { StepTimer } from "./StepTimer";
 
+/** How long someone may be busy with one step, beyond its timer. */
+const LONGEST_STEP = 30 * MINUTE;
+
 /** A longer text gets smaller type, to leave its picture and timer room. */
 function Words({ text }: { text: string }): ReactNode {
   const isLow = useWindowDimensions().height < 600;
@@ -32,10 +36,10 @@ function Words({ text }: { text: string }): ReactNode {
   );
 }
 
-type Props = { start: RunStart; onNext: () => void };
+type Props = { start: RunStart; onNext: () => void; reopen: () => void };
 
 /** Leads through the steps, then the survey, then says that it is done. */
-export function RunPlayer({ start, onNext }: Props): ReactNode {
+export function RunPlayer({ start, onNext, reopen }: Props): ReactNode {
   const { t } = useTranslation();
   const { steps, questions } = start;
   const run = useOpenRun(start);
@@ -43,8 +47,11 @@ export function RunPlayer({ start, onNext }: Props): ReactNode {
   const { steady, shield } = useSteadyPress();
   const [refusedAt, setRefusedAt] = useState<number | null>(null);
 
-  const { position, answers, timers } = run.place;
+  const { position, reachedAt, answers, timers } = run.place;
   const step = steps.at(position);
+  const busyUntil =
+    reachedAt + (step?.durationSec ?? 0) * SECOND + LONGEST_STEP;
+  usePracticeEnd(start, run.isFinished ? Infinity : busyUntil, reopen);
   const question = step ? undefined : questions[position - steps.length];
   const [number, count] =
     step ?
