@@ -4,16 +4,26 @@ import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useReadsAloud } from "@/context/planner";
 import { useServices } from "@/context/services";
+import { useIsInForeground } from "./foreground";
+
+/** Android's background job wakes the screens' timers too, in a pocket or at night. */
+function useAudible(
+  text: string | null | undefined
+): string | null | undefined {
+  return useIsInForeground() ? text : null;
+}
 
 /** Tells a screen reader of each new text. iOS has no live regions. */
-export function useAnnouncement(text: string | null | undefined): void {
+export function useAnnouncement(message: string | null | undefined): void {
+  const text = useAudible(message);
   useEffect(() => {
     if (text) AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
 }
 
 /** Says each new text if the person has asked for that, and falls silent when it goes. */
-export function useSpokenText(text: string | null): void {
+export function useSpokenText(message: string | null): void {
+  const text = useAudible(message);
   const { sound } = useServices();
   const readsAloud = useReadsAloud();
   useEffect(() => {

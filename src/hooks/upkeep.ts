@@ -1,24 +1,12 @@
 import { focusManager, useQueryClient } from "@tanstack/react-query";
 import { noop } from "es-toolkit";
-import { useEffect, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { useEffect } from "react";
 import { usePlanner } from "@/context/planner";
 import type { Planner } from "@/sync/planner";
 import { startPolling } from "@/sync/polling";
 import { prepareNotifier } from "@/sync/reminders";
+import { useIsInForeground } from "./foreground";
 import { refreshQueries } from "./keys";
-
-function onAppStateChange(listener: () => void): () => void {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
-}
-
-function useIsInForeground(): boolean {
-  return useSyncExternalStore(
-    onAppStateChange,
-    () => AppState.currentState !== "background"
-  );
-}
 
 /** Asked once, on a phone's first sign-in. Later, the banner and Settings offer it again. */
 async function askForPermissions({

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { size } from "@/constants/theme";
 import { useTimed } from "@/context/clock";
 import { useServices } from "@/context/services";
+import { useIsInForeground } from "@/hooks/foreground";
 import { useAnnouncement } from "@/hooks/speech";
 import { IconButton } from "../Button";
 import { FillBar } from "../FillBar";
@@ -24,10 +25,13 @@ export function StepTimer({ seconds, startedAt, onRestart }: Props): ReactNode {
   );
   const isOver = left === 0;
   const wasOver = useRef(isOver);
+  const isInForeground = useIsInForeground();
   useEffect(() => {
+    // A timer that ends in the background chimes on return.
+    if (!isInForeground) return;
     if (isOver && !wasOver.current) sound.chime().catch(noop);
     wasOver.current = isOver;
-  }, [isOver, sound]);
+  }, [isOver, isInForeground, sound]);
   useAnnouncement(isOver ? t("run.timeIsUp") : null);
   // As 1:59:56, 12:30 or 0:05.
   const time = toIso(left * SECOND)
