@@ -40,7 +40,9 @@ function InstructionForm({
   const page: PageRef = useAnimatedRef();
   const editor = useInstructionEditor(start);
   const { control, getValues, reset } = editor.form;
-  const { id, isForEvent } = route.params;
+  // A double tap gives the route a second id, and the form keeps the first.
+  const { id } = start;
+  const { isForEvent } = route.params;
   const survey = useRoutine(id).data?.survey;
   const pictureId = useWatch({ control, name: "pictureId" });
   const isBlank = useWatch({
