@@ -49,6 +49,8 @@ type Options<T extends FieldValues> = {
   schema: FormSchema<T>;
   /** The form's values for the record as it is stored. */
   stored: T;
+  /** Keeps a draft even of an untouched form, so that a restart reopens it. */
+  isWaiting?: boolean;
   write: (editor: Editor, values: T, openedRev?: string) => Promise<void>;
   placePicture: (
     form: Form<T>,
@@ -74,7 +76,7 @@ export type RecordEditor<T extends FieldValues> = {
 /** A form over one record. It asks before dropping changes, and its draft outlives the app being closed. */
 export function useRecordEditor<K extends Kind, T extends FieldValues>(
   { kind, id, record, draft }: EditorStart<K, T>,
-  { schema, stored, write, placePicture }: Options<T>
+  { schema, stored, isWaiting, write, placePicture }: Options<T>
 ): RecordEditor<T> {
   const navigation = useNavigation();
   const planner = usePlanner();
@@ -104,7 +106,9 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
         pictureTarget,
       };
       const isWorthKeeping =
-        pictureTarget !== null || !isEqual(values, settled.current);
+        isWaiting ||
+        pictureTarget !== null ||
+        !isEqual(values, settled.current);
       store((db) =>
         isWorthKeeping ?
           writeDraft(db, { kind, id, ownerId, content })
@@ -113,7 +117,7 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
     }
     keepDraft();
     return form.subscribe({ formState: { values: true }, callback: keepDraft });
-  }, [form, store, kind, id, ownerId, base, pictureTarget]);
+  }, [form, store, kind, id, ownerId, base, pictureTarget, isWaiting]);
 
   // One field's change can mend another's fault, as Once does for a missing weekday.
   const hasErrors = Object.keys(form.formState.errors).length > 0;

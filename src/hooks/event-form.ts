@@ -1,4 +1,5 @@
 import { weekdayOf, type Day } from "@picture-steps/core/days";
+import { useNavigationState } from "@react-navigation/native";
 import { useState } from "react";
 import { useOwner } from "@/context/owner";
 import { useServices } from "@/context/services";
@@ -26,9 +27,13 @@ export function useEventEditor(
   const window = usePlanningWindow();
   const { id, record } = start;
   const [stored] = useState(() => initialValues(record, day, tz, system.now()));
+  const isWaiting = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === "InstructionEditor")
+  );
   const editor = useRecordEditor(start, {
     schema: schemaFor(window, record ? stored : undefined),
     stored,
+    isWaiting,
     write(editor, values, openedRev) {
       const edited = toDetails(values, tz);
       const details =

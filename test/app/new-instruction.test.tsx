@@ -33,3 +33,12 @@ test("an instruction opened by a double tap is linked to its event", async () =>
   await typeInstruction();
   await expectLinkedAfterSaving(server);
 });
+
+test("an untouched event comes back under its instruction after the app is killed", async () => {
+  const { server, kill, launch } = await openNewEvent();
+  await tap("New instruction");
+  await typeInstruction();
+  kill();
+  await launch();
+  await expectLinkedAfterSaving(server);
+});
