@@ -10,6 +10,7 @@ import type { Db } from "./database";
 import { listEvents } from "./events";
 import { countUnsent } from "./outbox";
 import { readDoneKeys } from "./outcomes";
+import { picturesToUpload } from "./pictures";
 import { instructions } from "./schema";
 
 type ClientView = CalendarView & { day: Day };
@@ -40,7 +41,9 @@ export async function readClientDays(
     today,
     yesterday,
     eventZones: uniq(coming.map(({ startAt }) => startAt.tz)),
-    hasUnsent: (await countUnsent(db, id)) > 0,
+    hasUnsent:
+      (await countUnsent(db, id)) > 0 ||
+      (await picturesToUpload(db, id)).length > 0,
   };
 }
 

@@ -45,18 +45,19 @@ export async function updatePicture(
 }
 
 /** A picture that no record uses, such as one from a discarded draft, never leaves the phone. */
-export function picturesToUpload(db: Db): Promise<Picture[]> {
+export function picturesToUpload(db: Db, ownerId?: string): Promise<Picture[]> {
   return db
     .select()
     .from(pictures)
     .where(
       and(
+        ownerId ? eq(pictures.ownerId, ownerId) : undefined,
         ne(pictures.uploadState, "uploaded"),
         isNotNull(pictures.localPath),
         isUsed
       )
     )
-    .orderBy(eq(pictures.uploadState, "failed"));
+    .orderBy(ne(pictures.uploadState, "pending"));
 }
 
 /** The calendar's own pictures come first, since they are seen first. */

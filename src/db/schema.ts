@@ -160,7 +160,7 @@ export const pictures = sqliteTable("pictures", {
   width: integer("width").notNull(),
   height: integer("height").notNull(),
   uploadState: text("upload_state", {
-    enum: ["pending", "uploaded", "failed"],
+    enum: ["pending", "uploaded", "failed", "refused", "over_quota"],
   }).notNull(),
   /** When it was picked on this phone. */
   addedAt: integer("added_at"),

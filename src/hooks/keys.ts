@@ -19,6 +19,7 @@ const sources = {
   community: ["community"],
   problems: ["conflict", "outbox", "event", "instruction", "survey"],
   unsent: ["outbox"],
+  unsentPictures: ["conflict", "outbox", "event", "instruction", "survey"],
   endedLinks: ["links"],
   /** What an open editor or Runner works from. Nothing changes it under their hands. */
   snapshot: [],

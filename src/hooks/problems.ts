@@ -1,6 +1,7 @@
 import { usePlanner } from "@/context/planner";
 import { listEndedLinks, type EndedLink } from "@/db/accounts";
 import { countUnsent } from "@/db/outbox";
+import { picturesToUpload, type Picture } from "@/db/pictures";
 import { listProblems, type Problems } from "@/db/problems";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
@@ -36,6 +37,14 @@ export function useUnsentCount(): number {
     useLocalQuery(localKey("unsent", usePlanner().accountId), (db) =>
       countUnsent(db)
     ).data ?? 0
+  );
+}
+
+export function useUnsentPictures(): Picture[] {
+  return (
+    useLocalQuery(localKey("unsentPictures", usePlanner().accountId), (db) =>
+      picturesToUpload(db)
+    ).data ?? []
   );
 }
 

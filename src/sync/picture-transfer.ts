@@ -31,15 +31,35 @@ export function tidyPictureFolder({
   });
 }
 
+/** A refusal stands until the server answers otherwise. */
+function stateAfter(
+  error: unknown,
+  before: Picture["uploadState"]
+): Picture["uploadState"] {
+  if (hasCode(error, "picture_quota")) return "over_quota";
+  if (
+    hasCode(
+      error,
+      "unreadable_picture",
+      "too_large",
+      "forbidden",
+      "bad_request"
+    )
+  )
+    return "refused";
+  return before === "pending" ? "failed" : before;
+}
+
 /** Answers whether all went through. One that fails holds up no other. */
 export async function uploadPictures({
   database,
   folder,
   call,
   closing,
+  changed,
 }: Workspace): Promise<boolean> {
   let isComplete = true;
-  for (const { id, ownerId, localPath } of await database.read(
+  for (const { id, ownerId, localPath, uploadState } of await database.read(
     picturesToUpload
   )) {
     if (!ownerId || !localPath || closing.aborted) continue;
@@ -49,11 +69,12 @@ export async function uploadPictures({
         calls.upload(id, ownerId, await folder.formPart(localPath))
       );
       change = { remoteKey, uploadState: "uploaded" };
-    } catch {
-      change = { uploadState: "failed" };
+    } catch (error) {
+      change = { uploadState: stateAfter(error, uploadState) };
       isComplete = false;
     }
     await database.write((db) => updatePicture(db, id, change));
+    if (change.uploadState !== uploadState) changed(["outbox"]);
   }
   return isComplete;
 }

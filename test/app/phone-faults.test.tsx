@@ -83,3 +83,27 @@ test("after the app is killed behind the camera, the editor comes back with its 
     { record: { title: "Swim", pictureId: expect.any(String) } },
   ]);
 });
+
+test("a picture that the server has no room for is reported until it is accepted", async () => {
+  const { server, device } = await typeNewEvent();
+  const { fetch } = server;
+  function answerUploads(body: object, status: number) {
+    server.fetch = async (url, init) =>
+      url.includes("/pictures") ?
+        new Response(JSON.stringify(body), { status })
+      : fetch(url, init);
+  }
+  answerUploads({ code: "picture_quota" }, 403);
+  const photo = await device.pictures.shoot();
+  device.pictures.photos.takePhoto = async () => [photo];
+  await tap("Add a picture");
+  await tap("Camera");
+  await screen.findByRole("button", { name: "Change the picture" });
+  await tap("Save");
+  expect(await screen.findByText(/has no room for more/)).toBeVisible();
+
+  answerUploads({ remoteKey: "u/photo.jpg" }, 200);
+  device.reconnect();
+  await pause();
+  expect(screen.queryByText(/has no room for more/)).toBeNull();
+});

@@ -1,5 +1,6 @@
 import { DAY } from "@picture-steps/core/days";
 import { expect } from "vitest";
+import { readClientDays } from "@/db/clients";
 import { onServer, sync, test } from "./support/household";
 import {
   failing,
@@ -96,6 +97,30 @@ test.for(Object.entries({ offline, failing, "losing replies": losingReplies }))(
     expect(await tablet.shows(user, id)).toBe("red");
   }
 );
+
+test("a refused picture stays refused offline, and counts as unsent for its client until it goes", async ({
+  user,
+  carerPhone,
+}) => {
+  const view = { id: user.id, tz: "UTC", day: "2027-03-10" };
+  const clientDays = () =>
+    carerPhone.planner.database.read((db) => readClientDays(db, view));
+  carerPhone.network = onPath("/pictures", async () =>
+    Response.json({ code: "picture_quota", message: "Full" }, { status: 403 })
+  );
+  const id = await addPictureEvent(carerPhone, user, "red");
+  await carerPhone.sync();
+  carerPhone.network = offline;
+  await carerPhone.sync();
+  expect(await carerPhone.picture(user, id)).toMatchObject({
+    uploadState: "over_quota",
+  });
+  expect(await clientDays()).toMatchObject({ hasUnsent: true });
+
+  carerPhone.network = online;
+  await carerPhone.sync();
+  expect(await clientDays()).toMatchObject({ hasUnsent: false });
+});
 
 test("a Wi-Fi sign-in page is not kept as a picture, and a failing download stops no upload", async ({
   user,

@@ -10,7 +10,12 @@ import {
 } from "@/context/planner";
 import { forgetEndedLink } from "@/db/accounts";
 import { useAction } from "@/hooks/actions";
-import { useEndedLinks, useProblems, useUnsentCount } from "@/hooks/problems";
+import {
+  useEndedLinks,
+  useProblems,
+  useUnsentCount,
+  useUnsentPictures,
+} from "@/hooks/problems";
 import { asSentences } from "@/utils/words";
 import { Banner } from "../Banner";
 
@@ -85,6 +90,27 @@ export function ProblemNotice({ recordId }: { recordId?: string }): ReactNode {
   );
 }
 
+function RefusedPictureNotices(): ReactNode {
+  const { t } = useTranslation();
+  const pictures = useUnsentPictures();
+  if (useSimpleView()) return null;
+  return (["over_quota", "refused"] as const).map((state) => {
+    const count = pictures.filter(
+      ({ uploadState }) => uploadState === state
+    ).length;
+    return (
+      count > 0 && (
+        <Banner
+          key={state}
+          icon="warning"
+          tone="amber"
+          message={t(`problems.pictures.${state}`, { count })}
+        />
+      )
+    );
+  });
+}
+
 function UnsentNotice(): ReactNode {
   const { t } = useTranslation();
   const count = useUnsentCount();
@@ -108,6 +134,7 @@ export function ChangeNotices(): ReactNode {
     <>
       <EndedLinkNotices />
       <ProblemNotice />
+      <RefusedPictureNotices />
       <UnsentNotice />
     </>
   );

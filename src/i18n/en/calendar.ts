@@ -130,6 +130,16 @@ export const calendar = {
     lost: "This was changed in two places. Choose the one to keep.",
     refused:
       "This change is only on this phone, because it was not accepted: {{reason}}",
+    pictures: {
+      over_quota_one:
+        "One picture is only on this phone, because its account has no room for more. Ask your care service.",
+      over_quota_other:
+        "{{count}} pictures are only on this phone, because their account has no room for more. Ask your care service.",
+      refused_one:
+        "One picture is only on this phone, because it was not accepted. Choose another.",
+      refused_other:
+        "{{count}} pictures are only on this phone, because they were not accepted. Choose others.",
+    },
     current: "In use now",
     mine: "Your version",
     keep: "Keep this one",
