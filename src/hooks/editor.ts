@@ -12,7 +12,12 @@ import { useAction } from "./actions";
 import { confirmLeaving } from "./confirmations";
 import { useDraftWriter } from "./drafts";
 import { reportFailure } from "./failures";
-import { useCheckedForm, type Form, type FormSchema } from "./forms";
+import {
+  useCheckedForm,
+  useRecheck,
+  type Form,
+  type FormSchema,
+} from "./forms";
 import { useSnapshot, type Query } from "./local-query";
 import { useAddPhotos } from "./photos";
 
@@ -119,13 +124,7 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
     return form.subscribe({ formState: { values: true }, callback: keepDraft });
   }, [form, store, kind, id, ownerId, base, pictureTarget, isWaiting]);
 
-  // One field's change can mend another's fault, as Once does for a missing weekday.
-  const hasErrors = Object.keys(form.formState.errors).length > 0;
-  useEffect(() => {
-    if (!hasErrors) return;
-    const callback = (): void => void form.trigger();
-    return form.subscribe({ formState: { values: true }, callback });
-  }, [form, hasErrors]);
+  const hasErrors = useRecheck(form);
 
   const takeInterruptedPick = useEffectEvent(async (target: string) => {
     const originals = await planner.services.photos.interruptedPick();

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
 import {
   useForm,
   type DefaultValues,
@@ -39,6 +40,20 @@ export function useCheckedForm<T extends FieldValues>(
     defaultValues: initial as DefaultValues<T>,
     resolver: zodResolver(schema, { error: inPlainWords }),
   });
+}
+
+/**
+ * Checks every field at each change while there are errors, and answers whether there are.
+ * One field's change can mend another's fault, as Once does for a missing weekday.
+ */
+export function useRecheck<T extends FieldValues>(form: Form<T>): boolean {
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
+  useEffect(() => {
+    if (!hasErrors) return;
+    const callback = (): void => void form.trigger();
+    return form.subscribe({ formState: { values: true }, callback });
+  }, [form, hasErrors]);
+  return hasErrors;
 }
 
 /**

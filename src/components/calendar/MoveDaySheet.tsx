@@ -3,10 +3,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useOwner } from "@/context/owner";
+import { useServices } from "@/context/services";
 import type { AgendaItem } from "@/db/agenda";
 import { usePlanningWindow } from "@/hooks/agenda";
 import { plannedDay } from "@/hooks/event-values";
-import { useCheckedForm, useSubmit } from "@/hooks/forms";
+import { useCheckedForm, useRecheck, useSubmit } from "@/hooks/forms";
 import { useOccurrenceActions } from "@/hooks/occurrence-actions";
 import { Submit } from "../form/Submit";
 import { Sheet } from "../Sheet";
@@ -24,14 +25,21 @@ export function MoveDaySheet({
   const { tz } = useOwner();
   const { move } = useOccurrenceActions();
   const local = toLocal(item.startsAt, tz);
-  const schema = z.object({
-    date: plannedDay(usePlanningWindow()),
-    time: z.string(),
-  });
+  const { system } = useServices();
+  const window = usePlanningWindow();
+  const schema = z
+    .object({ date: plannedDay(window), time: z.string() })
+    .refine(
+      // A day that has passed has its own message.
+      ({ date, time }) =>
+        date < window.from || toInstant(`${date}T${time}`, tz) > system.now(),
+      { path: ["time"], error: t("event.moveToPast") }
+    );
   const form = useCheckedForm(schema, {
     date: dayOf(local),
     time: timeOf(local),
   });
+  useRecheck(form);
   const { control } = form;
   const submit = useSubmit(form, ({ date, time }) =>
     move(item, toInstant(`${date}T${time}`, tz)).then(onClose)

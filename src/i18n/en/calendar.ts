@@ -44,6 +44,7 @@ export const calendar = {
     restoreDay: "Restore this day",
     moveDay: "Move this day",
     move: "Move",
+    moveToPast: "That time has passed. Choose a later one.",
     moveDayHint: "Only this day moves. The other days stay as they are.",
     deleteSingle: "Its reminder will not ring.",
     deleteSeries:
