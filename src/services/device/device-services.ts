@@ -11,6 +11,7 @@ import { gallery } from "./gallery";
 import { createGoogleSignIn } from "./google";
 import { notifier } from "./notifier";
 import { photos } from "./photos";
+import { withoutPickerCopies } from "./picker-copies";
 import { pictureFolder } from "./picture-folder";
 import { sound } from "./sound";
 import { databases } from "./sqlite";
@@ -45,7 +46,7 @@ export function createDeviceServices(): Services {
     keyValues: AsyncStorage,
     tokens,
     pictureFolder,
-    photos,
+    photos: withoutPickerCopies(photos),
     gallery,
     notifier,
     system,
