@@ -7,6 +7,7 @@ import { and, eq, isNotNull, sql } from "drizzle-orm";
 import { isAmong, upsertRows } from "./bulk";
 import type { Db } from "./database";
 import { countUnsent } from "./outbox";
+import { picturesToUpload } from "./pictures";
 import { recordTables } from "./records";
 import { accounts, drafts, endedLinks, outbox, pictures } from "./schema";
 
@@ -82,6 +83,15 @@ export async function unsentAccountChanges(
     id,
     change: unsentChange ?? {},
   }));
+}
+
+/** The edits, pictures and account changes that the server has yet to get. */
+export async function countAllUnsent(db: Db): Promise<number> {
+  return (
+    (await countUnsent(db)) +
+    (await picturesToUpload(db)).length +
+    (await unsentAccountChanges(db)).length
+  );
 }
 
 /** Leaves alone a change that was made while this one was on its way. */

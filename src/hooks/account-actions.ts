@@ -2,9 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { overlays } from "@/context/overlays";
 import { usePlanner } from "@/context/planner";
 import { useSessionActions } from "@/context/session";
-import { unsentAccountChanges } from "@/db/accounts";
-import { countUnsent } from "@/db/outbox";
-import { picturesToUpload } from "@/db/pictures";
+import { countAllUnsent } from "@/db/accounts";
 import { t } from "@/i18n/i18n";
 import { calls } from "@/services/api/calls";
 import { asSentences } from "@/utils/words";
@@ -16,12 +14,7 @@ export function useSignOut(): Action {
   const { database, state } = usePlanner();
   const { signOut } = useSessionActions();
   return useAction(async () => {
-    const count = await database.read(
-      async (db) =>
-        (await countUnsent(db)) +
-        (await picturesToUpload(db)).length +
-        (await unsentAccountChanges(db)).length
-    );
+    const count = await database.read(countAllUnsent);
     const isSure = await overlays.confirm({
       icon: "signOut",
       tone: count > 0 ? "red" : "amber",

@@ -4,8 +4,9 @@ import { limits } from "@picture-steps/core/limits";
 import { Mutex } from "async-mutex";
 import { memoize, noop } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { readPeople, storeOwnAccount } from "@/db/accounts";
+import { countAllUnsent, readPeople, storeOwnAccount } from "@/db/accounts";
 import { openDatabase } from "@/db/database";
+import { listEditorDrafts } from "@/db/drafts";
 import { removeMeta } from "@/db/meta";
 import { calls } from "@/services/api/calls";
 import { send } from "@/services/api/http";
@@ -87,7 +88,23 @@ function createSession(services: Services): StoreApi<SessionState> {
     ]) {
       await keyValues.removeItem(key);
     }
-    background.stop().catch(noop);
+  }
+
+  /** An earlier account's data stays only if it holds work, for when that account signs in again. */
+  async function eraseUnlessNeeded(accountId: string): Promise<void> {
+    const database = await openDatabase(
+      await databases.open(databaseName(accountId))
+    );
+    const holdsWork = await database
+      .read(
+        async (db) =>
+          (await countAllUnsent(db)) > 0 ||
+          (await listEditorDrafts(db)).length > 0
+      )
+      .finally(() => database.close());
+    if (holdsWork) return;
+    await keyValues.setItem(ERASING_KEY, accountId).catch(noop);
+    await erase(accountId);
   }
 
   async function leave(
@@ -99,6 +116,7 @@ function createSession(services: Services): StoreApi<SessionState> {
     session.setState({ phase, planner: null });
     await planner.close();
     await erase(planner.accountId);
+    background.stop().catch(noop);
   }
 
   function endSignIn(planner: Planner | null, end: SignInEnd): Promise<void> {
@@ -119,7 +137,10 @@ function createSession(services: Services): StoreApi<SessionState> {
     if (!["starting", "failed"].includes(session.getState().phase)) return;
     try {
       const erasing = await keyValues.getItem(ERASING_KEY);
-      if (erasing) await erase(erasing);
+      if (erasing) {
+        await erase(erasing);
+        background.stop().catch(noop);
+      }
       const accountId = await keyValues.getItem(ACCOUNT_KEY);
       const planner = accountId ? await open(accountId) : null;
       // Tokens and reminders can outlive a reinstall.
@@ -139,9 +160,10 @@ function createSession(services: Services): StoreApi<SessionState> {
     const account = await send(services, calls.account(), fresh.accessToken);
     const previous = session.getState().planner;
     try {
-      // An earlier account's file stays, with its unsent edits, for when it signs in again.
       await previous?.close();
       if (previous?.accountId !== account.id) await notifier.clear();
+      if (previous && previous.accountId !== account.id)
+        await eraseUnlessNeeded(previous.accountId);
       await tokens.write(fresh);
       await keyValues.setItem(ACCOUNT_KEY, account.id);
       session.setState({

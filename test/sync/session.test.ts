@@ -4,6 +4,7 @@ import { signOutRemotely } from "@picture-steps/server/auth/sign-ins";
 import { phones } from "@picture-steps/server/db/schema/accounts";
 import { eq } from "drizzle-orm";
 import { describe, expect } from "vitest";
+import { writeDraft } from "@/db/drafts";
 import { calls } from "@/services/api/calls";
 import { onServer, sync, test } from "./support/household";
 import { losingReplies, offline, online, onPath } from "./support/network";
@@ -125,6 +126,50 @@ test("work from before a sign-in ended is sent after the next one, and another a
   expect(await onServer(server, user, "event")).toHaveLength(1);
   expect(await onServer(server, user, "picture")).toHaveLength(1);
   expect(phone.pending()).toHaveLength(1);
+});
+
+describe("signing in over another account's ended sign-in", () => {
+  async function tracesAfterSwitch(server, user, phone) {
+    await endSignIns(server, user);
+    await phone.sync();
+    await phone.signIn(await server.addAccount());
+    await phone.restart();
+    expect(phone.session.phase).toBe("signedIn");
+    return traces(phone).filter((trace) =>
+      JSON.stringify(trace).includes(user.id)
+    );
+  }
+
+  test("erases its data when all is sent", async ({ server, user, phone }) => {
+    await fill(phone, user);
+    expect(await tracesAfterSwitch(server, user, phone)).toEqual([]);
+  });
+
+  test("keeps its data for a draft", async ({ server, user, phone }) => {
+    await phone.planner.database.write((db) =>
+      writeDraft(db, {
+        kind: "event",
+        id: "new",
+        ownerId: user.id,
+        content: {},
+      })
+    );
+    expect(await tracesAfterSwitch(server, user, phone)).toContain(
+      `${user.id}.db`
+    );
+  });
+
+  test("keeps its data for an unsent picture", async ({
+    server,
+    user,
+    phone,
+  }) => {
+    phone.network = onPath("/pictures", offline);
+    await fill(phone, user);
+    expect(await tracesAfterSwitch(server, user, phone)).toContain(
+      `${user.id}.db`
+    );
+  });
 });
 
 describe("signing out", () => {
