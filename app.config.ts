@@ -54,6 +54,7 @@ const config: ExpoConfig = {
     "./plugins/without-push.ts",
     "./plugins/with-exact-alarms.ts",
     "./plugins/with-optional-camera.ts",
+    "./plugins/with-text-size-changes.ts",
     ["./plugins/with-launcher-name.ts", "Picture Steps"],
     [
       "expo-audio",
