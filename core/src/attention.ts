@@ -6,14 +6,18 @@ import { toLocal } from "./zones";
 
 const RUNNING_OUT = 2 * DAY;
 
-export type Concern =
-  | "signedOut"
-  | "remindersOff"
-  | "remindersRanOut"
-  | "remindersRunningOut"
-  | "missed"
-  | "otherZone"
-  | "notOnPhone";
+/** Gravest first. */
+export const concerns = [
+  "signedOut",
+  "remindersOff",
+  "remindersRanOut",
+  "remindersRunningOut",
+  "missed",
+  "otherZone",
+  "notOnPhone",
+] as const;
+
+export type Concern = (typeof concerns)[number];
 
 export type ClientFacts = {
   client: Client;
@@ -57,5 +61,5 @@ export function concernsOf(facts: ClientFacts, now: number): Concern[] {
       eventZones.some((zone) => toLocal(now, zone) !== toLocal(now, tz)),
     notOnPhone: phone !== null && (hasUnsent || !phone.upToDate),
   };
-  return (Object.keys(found) as Concern[]).filter((concern) => found[concern]);
+  return concerns.filter((concern) => found[concern]);
 }

@@ -1,5 +1,6 @@
 import type { Client } from "@picture-steps/core/api/accounts";
 import {
+  concerns,
   concernsOf,
   missedLately,
   type Concern,
@@ -17,7 +18,6 @@ import { zoneWords } from "@/utils/words";
 import { localKey } from "./keys";
 import { useLocalQuery, type Query } from "./local-query";
 
-/** Gravest first. */
 const concernIcons: Record<Concern | "fine", IconName> = {
   signedOut: "signOut",
   remindersOff: "remindersOff",
@@ -102,7 +102,7 @@ export function useClientStates(clients: Client[]): {
     const days = query.data?.find(({ id }) => id === client.id);
     return days ? stateOf(client, days, now, formats) : [];
   });
-  const gravity = Object.keys(concernIcons);
+  const gravity = [...concerns, "fine"];
   return {
     query,
     states: sortBy(states, [({ gravest }) => gravity.indexOf(gravest)]),

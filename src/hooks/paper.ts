@@ -11,7 +11,7 @@ import { useOwner } from "@/context/owner";
 import { usePlanner } from "@/context/planner";
 import { readAgenda } from "@/db/agenda";
 import { listSurveyResults } from "@/db/answers";
-import { creditsOf } from "@/db/credits";
+import { creditsOf } from "@/db/community-photos";
 import { summariseInstructions } from "@/db/instructions";
 import { findPictures } from "@/db/pictures";
 import { listRuns } from "@/db/runs";

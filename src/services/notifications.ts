@@ -15,7 +15,7 @@ export type Notice = {
 
 export type NoticeResponse = { action: "open" | "snooze"; notice: Notice };
 
-export type NotifierLabels = {
+type NotifierLabels = {
   snooze: string;
   soundChannel: string;
   silentChannel: string;

@@ -4,6 +4,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { editorScreens } from "@/constants/editors";
 import { radius, space } from "@/constants/theme";
 import { useMinute } from "@/context/clock";
 import { useOwner, useToday } from "@/context/owner";
@@ -35,7 +36,9 @@ function useGoHome(): () => void {
     // A reminder can open a run over an editor, whose draft must stay.
     const isOverEditor = navigation
       .getState()
-      ?.routes.some(({ name }) => /Editor|Builder/.test(name));
+      ?.routes.some(({ name }) =>
+        Object.values<string>(editorScreens).includes(name)
+      );
     if (isSignedIn && !isOverEditor)
       navigation.dispatch(StackActions.popTo("Tabs", { screen: "Upcoming" }));
     else navigation.goBack();
