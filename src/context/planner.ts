@@ -33,3 +33,13 @@ export function useReadsAloud(): boolean {
     ({ account, settings }) => account.simpleView || settings.readAloud
   );
 }
+
+/** How many records a new phone has received so far; null unless more are on their way. */
+export function useFirstPull(): number | null {
+  return usePlannerState(({ connection, firstPull, account, clients }) => {
+    if (connection !== "ok") return null;
+    const awaitsClients =
+      account.linkedUserIds.length > 0 && clients.length === 0;
+    return firstPull ?? (awaitsClients ? 0 : null);
+  });
+}

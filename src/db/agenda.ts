@@ -49,13 +49,21 @@ async function describe(
     const key = occurrenceKey(occurrence);
     const instruction =
       instructions.get(occurrence.details.instructionId) ?? null;
-    return Object.assign(occurrence, {
+    const { eventId, date, startsAt, cancelled, moved, details } = occurrence;
+    // Spelled out, since spreading is several times slower over a full week.
+    return {
+      eventId,
+      date,
+      startsAt,
+      cancelled,
+      moved,
+      details,
       key,
-      day: dayAt(occurrence.startsAt),
+      day: dayAt(startsAt),
       done: done.has(key),
       instruction,
-      pictureId: occurrence.details.pictureId ?? instruction?.pictureId ?? null,
-    });
+      pictureId: details.pictureId ?? instruction?.pictureId ?? null,
+    };
   });
 }
 

@@ -50,9 +50,10 @@ export async function openDatabase(
   connection: SqlConnection
 ): Promise<Database> {
   try {
-    await connection.execute(
-      "PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL"
-    );
+    // Random ids scatter a large pull over every index page, so pages are large and stay cached.
+    await connection.execute(`
+      PRAGMA page_size = 16384; PRAGMA cache_size = -32000;
+      PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL`);
     await migrate(connection);
   } catch (error) {
     await connection.close();

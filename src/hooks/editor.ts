@@ -1,6 +1,6 @@
 import type { RecordOf } from "@picture-steps/core/records";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { cloneDeep, isEqual, noop } from "es-toolkit";
+import { cloneDeep, isEqual } from "es-toolkit";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useWatch, type FieldValues } from "react-hook-form";
 import { useOwner } from "@/context/owner";
@@ -70,7 +70,7 @@ export type RecordEditor<T extends FieldValues> = {
   /** Stores the form if it is valid, and then goes on. */
   save: (then: () => void) => void;
   /** Drops the draft without asking, and then goes on. */
-  discard: (then: () => void) => Promise<void>;
+  discard: (then: () => void) => void;
   pictureTarget: string | null;
   setPictureTarget: (target: string | null) => void;
   placePicture: (target: string, pictureId: string | null) => void;
@@ -85,7 +85,7 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
 ): RecordEditor<T> {
   const navigation = useNavigation();
   const planner = usePlanner();
-  const { database } = planner;
+
   const ownerId = useOwner().id;
   const store = useDraftWriter();
   const addPhotos = useAddPhotos();
@@ -137,16 +137,16 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
       takeInterruptedPick(draft.pictureTarget).catch(reportFailure);
   }, [draft]);
 
-  async function discard(then: () => void): Promise<void> {
+  function discard(then: () => void): void {
     settled.current = cloneDeep(form.getValues());
-    await database.write((db) => removeDraft(db, { kind, id })).catch(noop);
+    store((db) => removeDraft(db, { kind, id }));
     then();
   }
 
   usePreventRemove(isChanged || pictureTarget !== null, async ({ data }) => {
     const mayLeave =
       isEqual(form.getValues(), settled.current) || (await confirmLeaving());
-    if (mayLeave) await discard(() => navigation.dispatch(data.action));
+    if (mayLeave) discard(() => navigation.dispatch(data.action));
   });
 
   const save = useAction((then: () => void) =>

@@ -10,7 +10,10 @@ import type {
 import type { TypedRecord } from "@picture-steps/core/records";
 import { drawImage, imageSize } from "./pictures";
 
-export const login = { email: "alex@example.org", password: "picture-steps" };
+export const login = {
+  email: "kim@example.test",
+  password: "only-for-the-fake",
+};
 
 export const account: Account = {
   id: "0b0f5b6e-6c1d-4c53-9d0a-0c5a1c1e0001",

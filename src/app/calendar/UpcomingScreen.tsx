@@ -6,6 +6,7 @@ import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AddButton } from "@/components/AddButton";
+import { Banner } from "@/components/Banner";
 import { AgendaList } from "@/components/calendar/AgendaList";
 import {
   ChangeNotices,
@@ -20,20 +21,33 @@ import { PaperButtons } from "@/components/PaperButtons";
 import { Section } from "@/components/Section";
 import { useMinute } from "@/context/clock";
 import { useToday } from "@/context/owner";
-import { useAccount, usePlannerState, useSimpleView } from "@/context/planner";
+import { useAccount, useFirstPull, useSimpleView } from "@/context/planner";
 import { useServices } from "@/context/services";
 import type { AgendaItem } from "@/db/agenda";
 import { useAgenda, useHasEvents } from "@/hooks/agenda";
 import { useIsLandscape } from "@/hooks/layout";
 import { usePaper } from "@/hooks/paper";
 
+/** Until the last record is here, something done may still look missed. */
+function StillArriving(): ReactNode {
+  const { t } = useTranslation();
+  const count = useFirstPull();
+  return (
+    count !== null && (
+      <Banner
+        icon="download"
+        tone="blue"
+        message={t("upcoming.firstPull", { count })}
+      />
+    )
+  );
+}
+
 function NothingPlanned(): ReactNode {
   const { t } = useTranslation();
   const isSimple = useSimpleView();
   const hasEvents = useHasEvents();
-  const received = usePlannerState(({ firstPull, connection }) =>
-    connection === "ok" ? firstPull : null
-  );
+  const received = useFirstPull();
   if (received !== null)
     return <Waiting message={t("upcoming.firstPull", { count: received })} />;
   if (hasEvents === undefined) return null;
@@ -89,6 +103,7 @@ function Agenda({
           items={items}
           header={
             <>
+              {items.length > 0 && <StillArriving />}
               <RemindersOffNotice />
               <ChangeNotices />
               {!isLandscape && card}

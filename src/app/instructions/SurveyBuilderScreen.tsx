@@ -51,7 +51,7 @@ function SurveyForm({
   const removeSurvey = useAction(async () => {
     if (!(await confirmRemoval(t("surveyBuilder.theSurvey")))) return;
     await save((edit) => setDeleted(edit, "survey", ownerId, start.id, true));
-    await editor.discard(navigation.goBack);
+    editor.discard(navigation.goBack);
   });
 
   return (

@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { noop } from "es-toolkit";
 import {
   deleteDatabaseAsync,
@@ -10,24 +11,27 @@ import type { DatabaseFiles, SqlConnection, SqlValue } from "../storage";
 /** Keeps each statement prepared, which halves the trips to the native side.  */
 function connectionTo(database: SQLiteDatabase): SqlConnection {
   const statements = new Map<string, SQLiteStatement>();
+  // A statement has one cursor, so queries must not overlap.
+  const turns = new Mutex();
   return {
-    async query(sql, params) {
-      const statement =
-        statements.get(sql) ?? (await database.prepareAsync(sql));
-      statements.set(sql, statement);
-      try {
-        const result =
-          await statement.executeForRawResultAsync<Record<string, SqlValue>>(
-            params
-          );
-        return await result.getAllAsync();
-      } catch (error) {
-        statements.delete(sql);
-        // Finalizing a failed statement throws too, and would hide the cause.
-        await statement.finalizeAsync().catch(noop);
-        throw error;
-      }
-    },
+    query: (sql, params) =>
+      turns.runExclusive(async () => {
+        const statement =
+          statements.get(sql) ?? (await database.prepareAsync(sql));
+        statements.set(sql, statement);
+        try {
+          const result =
+            await statement.executeForRawResultAsync<Record<string, SqlValue>>(
+              params
+            );
+          return await result.getAllAsync();
+        } catch (error) {
+          statements.delete(sql);
+          // Finalizing a failed statement throws too, and would hide the cause.
+          await statement.finalizeAsync().catch(noop);
+          throw error;
+        }
+      }),
     execute: (sql) => database.execAsync(sql),
     async close() {
       for (const statement of statements.values())

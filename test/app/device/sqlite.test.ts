@@ -41,6 +41,18 @@ test("a query returns rows as arrays and keeps its statement until closing", asy
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 
+test("overlapping queries take turns on their statement", async () => {
+  let cursor;
+  statement.executeForRawResultAsync.mockImplementation(async (params) => {
+    cursor = [params];
+    return { getAllAsync: async () => cursor };
+  });
+  const { query } = await databases.open("anna.db");
+  expect(
+    await Promise.all([query("select ?", [1]), query("select ?", [2])])
+  ).toEqual([[[1]], [[2]]]);
+});
+
 test("a failed query reports its own error, not that of freeing it", async () => {
   statement.executeForRawResultAsync.mockRejectedValueOnce(
     new Error("database or disk is full")
