@@ -54,19 +54,17 @@ async function lookUp<Row>(
 ): Promise<[RecordRef, Row][]> {
   const found: [RecordRef, Row][] = [];
   for (const [type, group] of byType(refs)) {
-    const sent = group.map(({ record: { id, ownerId }, rev }, index) => ({
-      index,
-      id,
-      ownerId,
-      rev,
-    }));
     const { rows } = await tx.$client.query<Row & { index: number }>(
-      `select sent.index, ${columns(type)}
-       from json_to_recordset($1) as sent(index integer, id uuid, "ownerId" uuid, rev uuid),
+      `select sent.place::integer - 1 as index, ${columns(type)}
+       from unnest($1::uuid[], $2::uuid[], $3::uuid[]) with ordinality as sent(id, "ownerId", rev, place),
        -- The limit keeps this a probe of the key, whatever the planner believes of the table's size.
        lateral (select * from ${recordSql[type].table}
                 where id = sent.id and owner_id = sent."ownerId" limit 1) stored`,
-      [JSON.stringify(sent)]
+      [
+        group.map(({ record }) => record.id),
+        group.map(({ record }) => record.ownerId),
+        group.map(({ rev }) => rev),
+      ]
     );
     for (const row of rows) found.push([group[row.index], row]);
   }

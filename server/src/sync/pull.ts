@@ -1,36 +1,41 @@
+import type { RecordType } from "@picture-steps/core/records";
 import type { Database } from "../db/connection";
 import type { Positions } from "./cursor";
-import { fromEveryTable } from "./record-sql";
+import { fromEveryTable, recordSql } from "./record-sql";
 import type { Owner } from "./standing";
 import type { Version } from "./store";
 
 /** A page ends with the record that reaches either bound. */
 export const pageLimits = { rows: 5000, bytes: 2 * 1024 * 1024 };
 
-type Row = { seq: number; bytes: number; change: string };
+type Extent = { type: RecordType; last: number; rows: number; bytes: number };
 
-/** `changes` are JSON already: the server passes them on without parsing them. */
+/** Each of `changes` is a run of JSON values: the server passes them on without parsing them. */
 type Page = { changes: string[]; positions: Positions };
 
 // It stops at the counter that was read first ($3). A record that has been edited since has a
 // greater number, and comes with a later pull.
-const pageQuery = `
-  with page as (
-    select max(seq) as last from (
-      select seq, sum(bytes) over (order by seq rows unbounded preceding) - bytes as before
-      from (${fromEveryTable(
-        ({ table }) =>
-          `select seq, bytes from ${table}
-           where owner_id = $1 and seq > $2 and seq <= $3 order by seq limit $4`
-      )}) sizes
-      order by seq limit $4
-    ) running where before < $5
-  )
-  ${fromEveryTable(
-    ({ table, record }, type) =>
-      `select seq::float8, bytes, concat('{"type":"${type}","rev":"', rev, '","record":', ${record}, '}') as change
-       from ${table} stored where owner_id = $1 and seq > $2 and seq <= (select last from page)`
-  )}`;
+const extentsQuery = `
+  select type, max(seq)::float8 as last, count(*)::float8 as rows, sum(bytes)::float8 as bytes
+  from (
+    select type, seq, bytes, sum(bytes) over (order by seq rows unbounded preceding) - bytes as before
+    from (${fromEveryTable(
+      ({ table }, type) =>
+        `select '${type}' as type, seq, bytes from ${table}
+         where owner_id = $1 and seq > $2 and seq <= $3 order by seq limit $4`
+    )}) sizes
+    order by seq limit $4
+  ) running where before < $5 group by type`;
+
+/** One string for all rows, which the driver reads several times faster than the rows. */
+function changesQuery(type: RecordType): string {
+  const { table, record } = recordSql[type];
+  return `
+    select string_agg(concat('{"type":"${type}","rev":"', rev, '","record":', ${record}, '}'), ',') as changes
+    from ${table} stored
+    where owner_id = $1 and seq > $2 and seq <= $3 and seq <> all($4::bigint[])
+    having count(*) > 0`;
+}
 
 /** Reads the next page of changes, leaving out the versions that the phone gets another way. */
 export async function pull(
@@ -51,17 +56,29 @@ export async function pull(
     while (skipped.has(position + 1)) position++;
 
     if (position < end && hasRoom()) {
-      const { rows } = await db.$client.query<Row>(pageQuery, [
+      const { rows: extents } = await db.$client.query<Extent>(extentsQuery, [
         id,
         position,
         end,
         room.rows,
         room.bytes,
       ]);
-      for (const { seq, bytes, change } of rows) {
-        if (!skipped.has(seq)) page.changes.push(change);
-        position = Math.max(position, seq);
-        room.rows -= 1;
+      const reads = await Promise.all(
+        extents.map(({ type, last }) =>
+          db.$client.query<{ changes: string }>(changesQuery(type), [
+            id,
+            position,
+            last,
+            [...skipped],
+          ])
+        )
+      );
+      page.changes.push(
+        ...reads.flatMap(({ rows }) => rows.map(({ changes }) => changes))
+      );
+      for (const { last, rows, bytes } of extents) {
+        position = Math.max(position, last);
+        room.rows -= rows;
         room.bytes -= bytes;
       }
       if (hasRoom()) position = end;
