@@ -1,8 +1,15 @@
-import type { PropsWithChildren, ReactNode } from "react";
-import { useState } from "react";
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import Swipeable, {
+  type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
 import { radius, size, space } from "@/constants/theme";
 import { reportFailure } from "@/hooks/failures";
 import { usePalette } from "@/utils/use-palette";
@@ -10,22 +17,31 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-export function SwipeToDelete({
-  onDelete,
-  children,
-}: PropsWithChildren<{ onDelete: () => Promise<unknown> }>): ReactNode {
+type Props = PropsWithChildren<{
+  id: string;
+  onDelete: () => Promise<unknown>;
+}>;
+
+export function SwipeToDelete({ id, onDelete, children }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   // A hidden panel must not be a stop for the keyboard or a screen reader.
-  const [isRevealed, setRevealed] = useState(false);
+  const [revealedId, setRevealedId] = useState<string | null>(null);
+  const isRevealed = revealedId === id;
+  // A list reuses this for other rows, and an open panel must not follow.
+  const swipeable = useRef<SwipeableMethods>(null);
+  useEffect(() => {
+    if (revealedId !== null && revealedId !== id) swipeable.current?.close();
+  }, [id, revealedId]);
   return (
     <Swipeable
+      ref={swipeable}
       overshootRight={false}
       // Nothing lies that way, so a slip must neither cancel a tap nor block the swipe back.
       dragOffsetFromLeftEdge={size.column}
       dragOffsetFromRightEdge={space.xl}
-      onSwipeableOpenStartDrag={() => setRevealed(true)}
-      onSwipeableClose={() => setRevealed(false)}
+      onSwipeableOpenStartDrag={() => setRevealedId(id)}
+      onSwipeableClose={() => setRevealedId(null)}
       renderRightActions={(_progress, _drag, { close }) => (
         <View style={styles.slot}>
           {isRevealed && (

@@ -22,17 +22,15 @@ export async function addPhoto(
   // The file moves in inside the write, where tidying cannot take it for a stray.
   await database.write(async (db) => {
     await folder.keep(localPath, uri);
-    await db
-      .insert(pictures)
-      .values({
-        id,
-        ownerId,
-        localPath,
-        width,
-        height,
-        uploadState: "pending",
-        addedAt: services.system.now(),
-      });
+    await db.insert(pictures).values({
+      id,
+      ownerId,
+      localPath,
+      width,
+      height,
+      uploadState: "pending",
+      addedAt: services.system.now(),
+    });
   });
   return id;
 }
@@ -48,15 +46,13 @@ export async function copyPicture(
   const id = services.system.newId();
   const localPath = picture.localPath.replace(/^.*\./, `${id}.`);
   await folder.copy(picture.localPath, localPath);
-  await db
-    .insert(pictures)
-    .values({
-      ...picture,
-      id,
-      ownerId,
-      localPath,
-      remoteKey: null,
-      uploadState: "pending",
-    });
+  await db.insert(pictures).values({
+    ...picture,
+    id,
+    ownerId,
+    localPath,
+    remoteKey: null,
+    uploadState: "pending",
+  });
   return id;
 }

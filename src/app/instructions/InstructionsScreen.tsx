@@ -27,7 +27,7 @@ export function InstructionsScreen(): ReactNode {
               keyOf={({ id }) => id}
               render={(instruction) => (
                 <SwipeToDelete
-                  key={instruction.id}
+                  id={instruction.id}
                   onDelete={() => remove(instruction)}
                 >
                   <InstructionRow

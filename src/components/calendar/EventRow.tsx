@@ -88,7 +88,7 @@ function OccurrenceRow({ item }: Props): ReactNode {
   );
   return isSimple || item.day < today ?
       row
-    : <SwipeToDelete key={item.key} onDelete={() => remove(item)}>
+    : <SwipeToDelete id={item.key} onDelete={() => remove(item)}>
         {row}
       </SwipeToDelete>;
 }
