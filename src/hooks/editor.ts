@@ -1,6 +1,6 @@
 import type { RecordOf } from "@picture-steps/core/records";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { cloneDeep, isEqual } from "es-toolkit";
+import { cloneDeep, isEqual, noop } from "es-toolkit";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useWatch, type FieldValues } from "react-hook-form";
 import { useOwner } from "@/context/owner";
@@ -70,7 +70,7 @@ export type RecordEditor<T extends FieldValues> = {
   /** Stores the form if it is valid, and then goes on. */
   save: (then: () => void) => void;
   /** Drops the draft without asking, and then goes on. */
-  discard: (then: () => void) => void;
+  discard: (then: () => void) => Promise<void>;
   pictureTarget: string | null;
   setPictureTarget: (target: string | null) => void;
   placePicture: (target: string, pictureId: string | null) => void;
@@ -85,7 +85,6 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
 ): RecordEditor<T> {
   const navigation = useNavigation();
   const planner = usePlanner();
-
   const ownerId = useOwner().id;
   const store = useDraftWriter();
   const addPhotos = useAddPhotos();
@@ -137,16 +136,20 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
       takeInterruptedPick(draft.pictureTarget).catch(reportFailure);
   }, [draft]);
 
-  function discard(then: () => void): void {
+  async function discard(then: () => void): Promise<void> {
     settled.current = cloneDeep(form.getValues());
-    store((db) => removeDraft(db, { kind, id }));
+    await planner.database
+      .write((db) => removeDraft(db, { kind, id }))
+      .catch(noop);
     then();
   }
 
   usePreventRemove(isChanged || pictureTarget !== null, async ({ data }) => {
-    const mayLeave =
-      isEqual(form.getValues(), settled.current) || (await confirmLeaving());
-    if (mayLeave) discard(() => navigation.dispatch(data.action));
+    const leave = (): void => navigation.dispatch(data.action);
+    const isSettled = isEqual(form.getValues(), settled.current);
+    // A save has removed the draft already, so there is nothing to wait for.
+    if (isSettled && pictureTarget === null) leave();
+    else if (isSettled || (await confirmLeaving())) await discard(leave);
   });
 
   const save = useAction((then: () => void) =>

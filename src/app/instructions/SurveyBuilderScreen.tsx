@@ -51,7 +51,7 @@ function SurveyForm({
   const removeSurvey = useAction(async () => {
     if (!(await confirmRemoval(t("surveyBuilder.theSurvey")))) return;
     await save((edit) => setDeleted(edit, "survey", ownerId, start.id, true));
-    editor.discard(navigation.goBack);
+    await editor.discard(navigation.goBack);
   });
 
   return (

@@ -21,7 +21,7 @@ async function readServer({ server, user, carers }: World): Promise<Versions> {
   const { changes } = await pull(server.db, owners, {}, []);
   return Object.fromEntries(
     changes
-      .map((json) => JSON.parse(json))
+      .flatMap((run) => JSON.parse(`[${run}]`))
       .map(({ type, rev, record }) => [keyOf(type, record), { ...record, rev }])
   );
 }
