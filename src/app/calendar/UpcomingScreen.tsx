@@ -14,10 +14,11 @@ import {
 } from "@/components/calendar/Notices";
 import { NowCard } from "@/components/calendar/NowCard";
 import { EmptyState } from "@/components/EmptyState";
-import { Loaded, Waiting } from "@/components/Loaded";
+import { Loaded } from "@/components/Loaded";
 import { OwnerScreen } from "@/components/OwnerScreen";
 import { Page } from "@/components/Page";
 import { PaperButtons } from "@/components/PaperButtons";
+import { WhenReceived } from "@/components/people/WhenReceived";
 import { Section } from "@/components/Section";
 import { useMinute } from "@/context/clock";
 import { useToday } from "@/context/owner";
@@ -47,9 +48,6 @@ function NothingPlanned(): ReactNode {
   const { t } = useTranslation();
   const isSimple = useSimpleView();
   const hasEvents = useHasEvents();
-  const received = useFirstPull();
-  if (received !== null)
-    return <Waiting message={t("upcoming.firstPull", { count: received })} />;
   if (hasEvents === undefined) return null;
   return (
     <EmptyState
@@ -112,7 +110,9 @@ function Agenda({
           footer={
             items.length === 0 ?
               <View style={!card && !isLandscape && { paddingTop: height / 5 }}>
-                <NothingPlanned />
+                <WhenReceived>
+                  <NothingPlanned />
+                </WhenReceived>
               </View>
             : !isSimple && <WeekOnPaper week={week} />
           }
