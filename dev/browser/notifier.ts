@@ -59,8 +59,11 @@ export const notifier: Notifier = {
   },
   isAllowed: async () => isAllowed("notifications"),
   ask: async () => {},
-  pending: async () =>
-    new Map(getState().pending.map((notice) => [notice.id, notice])),
+  async pending() {
+    // On a phone, what fell due has rung before the app can ask.
+    ringWhatIsDue();
+    return new Map(getState().pending.map((notice) => [notice.id, notice]));
+  },
   async schedule(notice) {
     const all = [...without(getState().pending, notice.id), notice];
     setState({ pending: sortBy(all, ["at"]).slice(0, MOST_PENDING) });

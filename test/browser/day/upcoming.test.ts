@@ -82,10 +82,12 @@ test("tablets that were taken are ticked, and Start says so first", async ({
     steps: ["Go out"],
     startAt: at("09:30"),
   });
-  const { page } = await openPhone(alex);
+  const phone = await openPhone(alex);
+  const { page } = phone;
   await tap(page, "Start");
   await tap(page, "Done");
   await expect(text(page, "Walk")).toBeVisible();
+  await expectReminders(phone, [instantAt("09:30")]);
 
   // The Done screen does not outstay the morning.
   await page.clock.setFixedTime(instantAt("12:00"));
