@@ -8,7 +8,16 @@ import type { Version } from "./store";
 /** A page ends with the record that reaches either bound. */
 export const pageLimits = { rows: 5000, bytes: 2 * 1024 * 1024 };
 
-type Extent = { type: RecordType; last: number; rows: number; bytes: number };
+/** Writing JSON is the slow part of a pull, so a page is read in parts of this many rows, side by side. */
+const PART_ROWS = 1200;
+
+type Extent = {
+  type: RecordType;
+  first: number;
+  last: number;
+  rows: number;
+  bytes: number;
+};
 
 /** Each of `changes` is a run of JSON values: the server passes them on without parsing them. */
 type Page = { changes: string[]; positions: Positions };
@@ -16,16 +25,18 @@ type Page = { changes: string[]; positions: Positions };
 // It stops at the counter that was read first ($3). A record that has been edited since has a
 // greater number, and comes with a later pull.
 const extentsQuery = `
-  select type, max(seq)::float8 as last, count(*)::float8 as rows, sum(bytes)::float8 as bytes
+  select type, min(seq)::float8 as first, max(seq)::float8 as last,
+    count(*)::float8 as rows, sum(bytes)::float8 as bytes
   from (
-    select type, seq, bytes, sum(bytes) over (order by seq rows unbounded preceding) - bytes as before
+    select type, seq, bytes, sum(bytes) over so_far - bytes as before, row_number() over so_far / ${PART_ROWS} as part
     from (${fromEveryTable(
       ({ table }, type) =>
         `select '${type}' as type, seq, bytes from ${table}
          where owner_id = $1 and seq > $2 and seq <= $3 order by seq limit $4`
     )}) sizes
+    window so_far as (order by seq rows unbounded preceding)
     order by seq limit $4
-  ) running where before < $5 group by type`;
+  ) running where before < $5 group by type, part`;
 
 /** One string for all rows, which the driver reads several times faster than the rows. */
 function changesQuery(type: RecordType): string {
@@ -33,7 +44,7 @@ function changesQuery(type: RecordType): string {
   return `
     select string_agg(concat('{"type":"${type}","rev":"', rev, '","record":', ${record}, '}'), ',') as changes
     from ${table} stored
-    where owner_id = $1 and seq > $2 and seq <= $3 and seq <> all($4::bigint[])
+    where owner_id = $1 and seq between $2 and $3 and seq <> all($4::bigint[])
     having count(*) > 0`;
 }
 
@@ -64,10 +75,10 @@ export async function pull(
         room.bytes,
       ]);
       const reads = await Promise.all(
-        extents.map(({ type, last }) =>
+        extents.map(({ type, first, last }) =>
           db.$client.query<{ changes: string }>(changesQuery(type), [
             id,
-            position,
+            first,
             last,
             [...skipped],
           ])
