@@ -1,6 +1,10 @@
-import { finished } from "node:stream/promises";
+import { pipeline } from "node:stream/promises";
+import { chunk } from "es-toolkit";
 import { from as copyFrom } from "pg-copy-streams";
 import type { Transaction } from "./connection";
+
+/** PostgreSQL stores one batch while the next is written. */
+const BATCH_ROWS = 100;
 
 const special = /[\\\t\n\r]/g;
 const escapes: Record<string, string> = {
@@ -24,12 +28,19 @@ export function copyLine(values: unknown[]): string {
   return values.map(copyValue).join("\t");
 }
 
-/** Inserts rows in bulk. `target` is a table with its list of columns. */
-export function copyInto(
+/** Inserts a row for each item. `target` is a table with its list of columns. */
+export function copyInto<T>(
   tx: Transaction,
   target: string,
-  lines: string[]
+  items: T[],
+  lineOf: (item: T) => string
 ): Promise<void> {
-  const stream = tx.$client.query(copyFrom(`copy ${target} from stdin`));
-  return finished(stream.end(lines.join("\n")));
+  function* batches(): Generator<string> {
+    for (const batch of chunk(items, BATCH_ROWS))
+      yield `${batch.map(lineOf).join("\n")}\n`;
+  }
+  return pipeline(
+    batches(),
+    tx.$client.query(copyFrom(`copy ${target} from stdin`))
+  );
 }

@@ -1,6 +1,7 @@
 // The part of the database that one request's changes touch, held in memory while they are judged.
 import { limits } from "@picture-steps/core/limits";
 import type { RecordType } from "@picture-steps/core/records";
+import { groupBy } from "es-toolkit";
 import type { Transaction } from "../db/connection";
 import { copyInto, copyLine } from "../db/copy";
 import type { CheckedChange } from "./check-changes";
@@ -46,40 +47,49 @@ export function revKey(ref: RecordRef): string {
   return ref.rev + recordKey(ref);
 }
 
-/** Pairs each ref whose record exists with the columns selected from `stored` and `sent`. */
+/** Pairs each ref whose record exists with the columns selected from it, as `stored`. */
 async function lookUp<Row>(
   tx: Transaction,
   refs: RecordRef[],
   columns: (type: RecordType) => string
 ): Promise<[RecordRef, Row][]> {
   const found: [RecordRef, Row][] = [];
-  for (const [type, group] of byType(refs)) {
-    const { rows } = await tx.$client.query<Row & { index: number }>(
-      `select sent.place::integer - 1 as index, ${columns(type)}
-       from unnest($1::uuid[], $2::uuid[], $3::uuid[]) with ordinality as sent(id, "ownerId", rev, place),
-       -- The limit keeps this a probe of the key, whatever the planner believes of the table's size.
-       lateral (select * from ${recordSql[type].table}
-                where id = sent.id and owner_id = sent."ownerId" limit 1) stored`,
-      [
-        group.map(({ record }) => record.id),
-        group.map(({ record }) => record.ownerId),
-        group.map(({ rev }) => rev),
-      ]
-    );
-    for (const row of rows) found.push([group[row.index], row]);
+  for (const [type, ofType] of byType(refs)) {
+    const byOwner = groupBy(ofType, ({ record }) => record.ownerId);
+    for (const [ownerId, group] of Object.entries(byOwner)) {
+      const { rows } = await tx.$client.query<Row & { index: number }>(
+        `select sent.place::integer - 1 as index, ${columns(type)}
+         from string_to_table($1, ',') with ordinality as sent(id, place),
+         -- The limit keeps this a probe of the key, whatever the planner believes of the table's size.
+         lateral (select * from ${recordSql[type].table}
+                  where id = sent.id::uuid and owner_id = $2 limit 1) stored`,
+        [group.map(({ record }) => record.id).join(), ownerId]
+      );
+      for (const row of rows) found.push([group[row.index], row]);
+    }
   }
   return found;
 }
 
-function sizeAndVerdict(type: RecordType): string {
-  return `stored.bytes, (
-    select row_to_json(verdict) from (
-      select 'applied' as status, stored.sent_by as "sentBy" where stored.rev = sent.rev
-      union all
-      select status, sent_by from past_revs
-      where (owner_id, rev, record_id, type) = (sent."ownerId", sent.rev, sent.id, '${type}')
-    ) verdict
-  ) as verdict`;
+/** How the revs that are no longer, or never were, current have been answered, by `revKey`. */
+async function pastVerdicts(
+  tx: Transaction,
+  refs: RecordRef[]
+): Promise<Map<string, Verdict>> {
+  if (refs.length === 0) return new Map();
+  const { rows } = await tx.$client.query<Verdict & { index: number }>(
+    `select sent.place::integer - 1 as index, status, sent_by as "sentBy"
+     from unnest($1::uuid[], $2::uuid[], $3::uuid[], $4::text[]) with ordinality as sent(owner, rev, id, type, place),
+     lateral (select * from past_revs
+              where (owner_id, rev, record_id, type) = (sent.owner, sent.rev, sent.id, sent.type) limit 1) past`,
+    [
+      refs.map(({ record }) => record.ownerId),
+      refs.map(({ rev }) => rev),
+      refs.map(({ record }) => record.id),
+      refs.map(({ type }) => type),
+    ]
+  );
+  return new Map(rows.map((row) => [revKey(refs[row.index]), row]));
 }
 
 function wholeVersion(type: RecordType): string {
@@ -101,15 +111,17 @@ export async function loadLedger(
   changes: CheckedChange[]
 ): Promise<Ledger> {
   const sizes = new Map<string, number>();
-  const verdicts = new Map<string, Verdict>();
-  const existing = await lookUp<{ bytes: number; verdict: Verdict | null }>(
+  const existing = await lookUp<
+    Pick<Version, "rev" | "sentBy"> & { bytes: number }
+  >(tx, changes.flatMap(touchedBy), () => `bytes, rev, sent_by as "sentBy"`);
+  const verdicts = await pastVerdicts(
     tx,
-    changes.flatMap(touchedBy),
-    sizeAndVerdict
+    existing.map(([ref]) => ref)
   );
-  for (const [ref, { bytes, verdict }] of existing) {
+  for (const [ref, { bytes, rev, sentBy }] of existing) {
     if (locks.has(ref.record.ownerId)) sizes.set(recordKey(ref), bytes);
-    if (verdict) verdicts.set(revKey(ref), verdict);
+    if (ref.rev === rev)
+      verdicts.set(revKey(ref), { status: "applied", sentBy });
   }
 
   const { refs, firstDeferred } = whatFits(changes, sizes);
@@ -160,8 +172,8 @@ export async function saveLedger(
   await copyInto(
     tx,
     "past_revs (owner_id, rev, record_id, type, status, sent_by)",
-    past.map(({ version: { type, rev, sentBy, record }, status }) =>
+    past,
+    ({ version: { type, rev, sentBy, record }, status }) =>
       copyLine([record.ownerId, rev, record.id, type, status, sentBy])
-    )
   );
 }

@@ -1,5 +1,5 @@
-import { isDeepStrictEqual } from "node:util";
 import type { ChangeResult } from "@picture-steps/core/api/sync";
+import isEqual from "fast-deep-equal";
 import type { Caller } from "../auth/tokens";
 import { type Database, inTransaction } from "../db/connection";
 import { type CheckedChange, checkChanges, isChange } from "./check-changes";
@@ -28,7 +28,7 @@ function outcomesOf({ current }: Ledger, changes: CheckedChange[]): Outcome[] {
     if (!version) return [];
     return {
       version,
-      asSent: version.rev === rev && isDeepStrictEqual(version.record, asSent),
+      asSent: version.rev === rev && isEqual(version.record, asSent),
     };
   });
 }

@@ -60,17 +60,13 @@ export async function insertVersions(
 ): Promise<void> {
   for (const [type, group] of byType(versions)) {
     const { table, fields, columns } = recordSql[type];
-    const lines = group.map((version) => {
+    const target = `${table} (seq, rev, sent_by, bytes, ${columns})`;
+    await copyInto(tx, target, group, (version) => {
       version.seq = ++locks.get(version.record.ownerId)!.seq;
       const record: Record<string, unknown> = version.record;
       const content = copyLine(fields.map((field) => record[field]));
       return `${copyLine([version.seq, version.rev, version.sentBy, Buffer.byteLength(content)])}\t${content}`;
     });
-    await copyInto(
-      tx,
-      `${table} (seq, rev, sent_by, bytes, ${columns})`,
-      lines
-    );
   }
   for (const { ownerId, seq } of locks.values()) {
     await tx.$client.query("update counters set seq = $2 where owner_id = $1", [
