@@ -86,8 +86,11 @@ export function createReminders(
   }
 
   /** Cancels before it adds, because iOS drops whatever passes its limit. */
-  async function arm(wanted: Notice[], input: PlanInput): Promise<boolean> {
-    const pending = await notifier.pending();
+  async function arm(
+    wanted: Notice[],
+    pending: Map<string, Notice | null>,
+    input: PlanInput
+  ): Promise<boolean> {
     for (const [id, notice] of pending) {
       const isWanted = wanted.some((other) => other.id === id);
       if (!isWanted && !mayStillRing(notice, input)) await notifier.cancel(id);
@@ -111,10 +114,12 @@ export function createReminders(
   const lane = oneAtATime(async () => {
     if (closing.aborted) return;
     if (!isArmed) await prepareNotifier(notifier);
+    // Listed before the clock is read, so that one that rings meanwhile is not set again.
+    const pending = await notifier.pending();
     const input = await readInput();
     const plan = planReminders(input);
     const wanted = noticesFor(workspace, plan);
-    isArmed = await arm(wanted, input);
+    isArmed = await arm(wanted, pending, input);
     const allowed =
       isArmed &&
       (await notifier.isAllowed(state.getState().settings.reminderSound));

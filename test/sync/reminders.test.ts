@@ -70,6 +70,23 @@ test("an event that is moved while a sync schedules it rings once, at the new ti
   expect(phone.pending()).toMatchObject([{ at: instantAt("17:50") }]);
 });
 
+test("a reminder that rings while the plan is being read is not set again", async ({
+  user,
+  phone,
+}) => {
+  await phone.addEvent(user);
+  await phone.sync();
+  const { notifier } = phone.device.notifications;
+  const { pending } = notifier;
+  vi.spyOn(notifier, "pending").mockImplementationOnce(() => {
+    phone.jumpTo(instantAt("16:00"));
+    return pending();
+  });
+  await phone.sync();
+  expect(phone.device.notifications.rung).toHaveLength(1);
+  expect(phone.pending()).toEqual([]);
+});
+
 test("a series that a support person deletes leaves nothing pending or on show", async ({
   user,
   phone,
