@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 /** Longer than the bounce of a shaky hand, shorter than a look at a picture. */
@@ -15,12 +15,10 @@ export function useSteadyPress(): SteadyPress {
   // The ref catches a tap that comes before the shield has been drawn.
   const isBlocked = useRef(true);
   const [isSettling, setSettling] = useState(true);
-  useEffect(() => {
+  useLayoutEffect(() => {
+    isBlocked.current = isSettling;
     if (!isSettling) return;
-    const timer = setTimeout(() => {
-      isBlocked.current = false;
-      setSettling(false);
-    }, SETTLE_TIME);
+    const timer = setTimeout(() => setSettling(false), SETTLE_TIME);
     return () => clearTimeout(timer);
   }, [isSettling]);
   return {
