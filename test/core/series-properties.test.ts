@@ -248,7 +248,7 @@ test.each([
           if (!changed.deleted) event = changed;
         }
       }),
-      { numRuns }
+      { numRuns, seed: Number(process.env.SEED ?? 1) }
     );
   }
 );

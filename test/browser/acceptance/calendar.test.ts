@@ -87,7 +87,11 @@ test("check 6: days beyond the planning range are greyed out and refused", async
 
   await tap(page, "Days");
   await expect(await turnTo(page, 14)).toBeEnabled();
-  const beyond = await turnTo(page, 15, 14);
+  // Where the range ends with a month, the next one cannot be opened.
+  const beyond =
+    day(15).endsWith("-01") ?
+      button(page, "Next month")
+    : await turnTo(page, 15, 14);
   await expect(beyond).toBeDisabled();
   await expect(beyond).not.toHaveCSS("opacity", "1");
 

@@ -26,13 +26,14 @@ async function dragStep(page, from: number, to: number) {
   const target = field(page, `Step ${to}`);
   await handle.hover();
   const resting = (await handle.boundingBox())!;
-  const { y } = (await text(page, `Step ${to}`).boundingBox())!;
-  const targetTop = (await target.boundingBox())!.y;
   await page.mouse.down();
   // A held card grows once it can be dragged.
   await expect
     .poll(async () => (await handle.boundingBox())!.width)
     .toBeGreaterThan(resting.width);
+  // Until now the cards may have been sliding from an earlier move.
+  const { y } = (await text(page, `Step ${to}`).boundingBox())!;
+  const targetTop = (await target.boundingBox())!.y;
   await page.mouse.move(resting.x, y, { steps: 8 });
   await expect
     .poll(async () => Math.abs((await target.boundingBox())!.y - targetTop))

@@ -227,6 +227,7 @@ test("whoever loses an edit is told, and keeps either version", async ({
   const version = (time: string) =>
     page.getByRole("group").filter({ hasText: time });
   await tap(version("12:45"), "Keep this one");
+  await expect(version("12:45")).toBeHidden();
   await tap(version("15:15"), "Use mine");
 
   await expect(text(page, "All your changes are settled.")).toBeVisible();
