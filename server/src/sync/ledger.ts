@@ -59,7 +59,7 @@ async function lookUp<Row>(
     for (const [ownerId, group] of Object.entries(byOwner)) {
       const { rows } = await tx.$client.query<Row & { index: number }>(
         `select sent.place::integer - 1 as index, ${columns(type)}
-         from string_to_table($1, ',') with ordinality as sent(id, place),
+         from unnest(string_to_array($1, ',')) with ordinality as sent(id, place),
          -- The limit keeps this a probe of the key, whatever the planner believes of the table's size.
          lateral (select * from ${recordSql[type].table}
                   where id = sent.id::uuid and owner_id = $2 limit 1) stored`,
