@@ -7,12 +7,6 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default
 );
-// Jest would take a build whose gestures are not worklets. This is the one that Metro takes.
-jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
-  jest.requireActual(
-    "react-native-gesture-handler/src/components/ReanimatedSwipeable"
-  )
-);
 
 // Node has these, and the Hermes of React Native 0.86 does not.
 const missingInHermes = [
