@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { size, space } from "@/constants/theme";
+import { useDrawAhead } from "@/hooks/draw-ahead";
 
 type Props<T> = {
   items: T[];
@@ -24,6 +25,7 @@ export function List<T>({
   return (
     <FlashList
       tabIndex={0}
+      {...useDrawAhead()}
       data={items}
       keyExtractor={keyOf}
       getItemType={kindOf}

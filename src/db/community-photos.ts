@@ -1,6 +1,6 @@
 import type { CommunityPhoto } from "@picture-steps/core/api/pictures";
-import { and, eq, getTableColumns, isNotNull } from "drizzle-orm";
-import { isAmong, upsertRows } from "./bulk";
+import { and, eq, getTableColumns, isNotNull, sql } from "drizzle-orm";
+import { isAmong, selectAsJson, upsertRows } from "./bulk";
 import type { Db } from "./database";
 import { writeMeta } from "./meta";
 import type { Picture } from "./pictures";
@@ -41,10 +41,11 @@ export type LabelledPhoto = { id: string; label: string };
 
 export async function listAlbumPhotos(db: Db): Promise<LabelledPhoto[]> {
   const { compare } = new Intl.Collator();
-  const photos = await db
-    .select({ id: communityPhotos.id, label: communityPhotos.label })
-    .from(communityPhotos)
-    .where(and(isOffered, eq(communityPhotos.inAlbum, true)));
+  const photos = await selectAsJson<LabelledPhoto>(
+    db,
+    sql`json_object('id', id, 'label', label)`,
+    sql`${communityPhotos} where ${isOffered} and in_album`
+  );
   return photos.sort((a, b) => compare(a.label, b.label));
 }
 

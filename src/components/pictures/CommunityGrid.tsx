@@ -1,8 +1,16 @@
 import { FlashList } from "@shopify/flash-list";
-import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { size, space } from "@/constants/theme";
+import type { LabelledPhoto } from "@/db/community-photos";
+import { useDrawAhead } from "@/hooks/draw-ahead";
 import { useCommunityPhotos } from "@/hooks/pictures";
 import { searchIn } from "@/utils/search";
 import { EmptyState } from "../EmptyState";
@@ -29,8 +37,25 @@ export function CommunityGrid({ header, onPick }: Props): ReactNode {
     [photos.data]
   );
   const found = useMemo(() => search(wanted), [search, wanted]);
+  // A key press must not draw the pictures again before it shows.
+  const renderPhoto = useCallback(
+    ({ item }: { item: LabelledPhoto }) => (
+      <Touchable
+        aria-label={item.label}
+        style={styles.cell}
+        onPress={() => onPick(item.id)}
+      >
+        <Picture id={item.id} style={styles.picture} />
+        <Text centered numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          {item.label}
+        </Text>
+      </Touchable>
+    ),
+    [onPick]
+  );
   return (
     <FlashList
+      {...useDrawAhead()}
       data={found}
       numColumns={Math.max(
         2,
@@ -65,18 +90,7 @@ export function CommunityGrid({ header, onPick }: Props): ReactNode {
           )}
         </Loaded>
       }
-      renderItem={({ item }) => (
-        <Touchable
-          aria-label={item.label}
-          style={styles.cell}
-          onPress={() => onPick(item.id)}
-        >
-          <Picture id={item.id} style={styles.picture} />
-          <Text centered numberOfLines={2} maxFontSizeMultiplier={1.5}>
-            {item.label}
-          </Text>
-        </Touchable>
-      )}
+      renderItem={renderPhoto}
     />
   );
 }
