@@ -1,5 +1,10 @@
 import { toIso } from "@picture-steps/core/days";
-import { recordSchemas, type RecordOf } from "@picture-steps/core/records";
+import {
+  recordSchemas,
+  type RecordOf,
+  type RecordType,
+  type TypedRecord,
+} from "@picture-steps/core/records";
 import { and, eq, isNotNull, type SQL } from "drizzle-orm";
 import { upsertRows } from "./bulk";
 import type { Db } from "./database";
@@ -26,6 +31,8 @@ export const recordTables = {
   conflict: conflicts,
 };
 
+export type RecordSubject = RecordType | "step";
+
 type RecordTable = (typeof recordTables)[EditableType];
 
 export function isLive(table: RecordTable, ownerId: string): SQL | undefined {
@@ -47,14 +54,18 @@ export async function findRecord<T extends EditableType>(
   return (row as (RecordOf<T> & { rev: string }) | undefined) ?? null;
 }
 
+/** A run that only moves on to a `step` changes neither the calendar nor the reminders. */
+export function subjectOf({ type, record }: TypedRecord): RecordSubject {
+  return type === "run" && record.state === "in_progress" ? "step" : type;
+}
+
 /** What one save works with. */
 export type Editor = {
   db: Db;
   accountId: string;
   now: number;
   newId: () => string;
-  /** The types written so far. */
-  written: Set<EditableType>;
+  written: Set<RecordSubject>;
 };
 
 /**
@@ -94,5 +105,5 @@ export async function putRecord<T extends EditableType>(
   await db
     .insert(outbox)
     .values({ type, recordId: id, ownerId, rev, baseRev, record });
-  written.add(type);
+  written.add(subjectOf({ type, record } as TypedRecord));
 }

@@ -3,6 +3,7 @@ import { isEqual, uniq } from "es-toolkit";
 import type { Db } from "@/db/database";
 import { nextBatch, queueResends, settleResults } from "@/db/outbox";
 import { storeReceived } from "@/db/received";
+import { subjectOf } from "@/db/records";
 import { calls } from "@/services/api/calls";
 import { readCursor, writeCursor } from "./cursor";
 import {
@@ -25,7 +26,7 @@ async function storeReply(
   if (reply.restored) await queueResends(db, accountId);
   await settleResults(db, reply.results);
   await storeReceived(db, reply.changes);
-  const subjects: Subject[] = uniq(reply.changes.map(({ type }) => type));
+  const subjects: Subject[] = uniq(reply.changes.map(subjectOf));
   if (reply.results.length > 0) subjects.push("outbox");
   if (reply.restored) subjects.push("picture");
   return subjects;

@@ -1,15 +1,15 @@
 import type { ReminderReport } from "@picture-steps/core/api/sync";
-import type { RecordType } from "@picture-steps/core/records";
 import type { StoreApi } from "zustand/vanilla";
 import type { People } from "@/db/accounts";
 import type { Database } from "@/db/database";
+import type { RecordSubject } from "@/db/records";
 import type { Caller } from "@/services/api/signed-in";
 import type { PictureFolder } from "@/services/pictures";
 import type { Services } from "@/services/services";
 import type { Settings } from "./settings";
 
 /** A kind of stored data that screens read. */
-export type Subject = RecordType | "community" | "outbox" | "links";
+export type Subject = RecordSubject | "community" | "outbox" | "links";
 
 export type WorkspaceState = People & {
   settings: Settings;
