@@ -7,6 +7,7 @@ import {
 } from "@picture-steps/core/attention";
 import { dayIn } from "@picture-steps/core/zones";
 import { sortBy } from "es-toolkit";
+import { useMemo } from "react";
 import type { IconName } from "@/constants/icons";
 import type { Wash } from "@/constants/theme";
 import { useFormats, useMinute, usePhoneZone } from "@/context/clock";
@@ -98,13 +99,13 @@ export function useClientStates(clients: Client[]): {
     localKey("clientDay", usePlanner().accountId, views),
     (db) => Promise.all(views.map((view) => readClientDays(db, view)))
   );
-  const states = clients.flatMap((client) => {
-    const days = query.data?.find(({ id }) => id === client.id);
-    return days ? stateOf(client, days, now, formats) : [];
-  });
-  const gravity = [...concerns, "fine"];
-  return {
-    query,
-    states: sortBy(states, [({ gravest }) => gravity.indexOf(gravest)]),
-  };
+  const states = useMemo(() => {
+    const known = clients.flatMap((client) => {
+      const days = query.data?.find(({ id }) => id === client.id);
+      return days ? stateOf(client, days, now, formats) : [];
+    });
+    const gravity = [...concerns, "fine"];
+    return sortBy(known, [({ gravest }) => gravity.indexOf(gravest)]);
+  }, [clients, query.data, now, formats]);
+  return { query, states };
 }

@@ -21,7 +21,7 @@ import { PaperButtons } from "@/components/PaperButtons";
 import { WhenReceived } from "@/components/people/WhenReceived";
 import { Section } from "@/components/Section";
 import { useMinute } from "@/context/clock";
-import { useToday } from "@/context/owner";
+import { useOwner, useToday } from "@/context/owner";
 import { useAccount, useFirstPull, useSimpleView } from "@/context/planner";
 import { useServices } from "@/context/services";
 import type { AgendaItem } from "@/db/agenda";
@@ -126,6 +126,7 @@ export function UpcomingScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { system } = useServices();
+  const ownerId = useOwner().id;
   const { futureDaysLimit, simpleView } = useAccount();
   const week = upcomingDays(useToday(), futureDaysLimit);
   // From yesterday, because a late event may still be due after midnight.
@@ -151,7 +152,7 @@ export function UpcomingScreen(): ReactNode {
       }}
     >
       <Loaded query={agenda}>
-        {(all) => <Agenda all={all} week={week} />}
+        {(all) => <Agenda key={ownerId} all={all} week={week} />}
       </Loaded>
       {!simpleView && (
         <AddButton
