@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { noop } from "es-toolkit";
 import { useRef } from "react";
 import { explain, reportFailure } from "./failures";
 
@@ -9,28 +10,34 @@ export type Action<T = void> = {
   failure: string | null;
 };
 
-/**
- * Something a tap does. A second tap while it runs is ignored. A failure opens a
- * dialog, unless the screen shows it `inline`.
- */
+/** Something a tap does. A second tap while it runs is ignored, and a failure opens a dialog. */
+export function useTap<T = void>(
+  work: (input: T) => Promise<unknown>,
+  onFailure: (error: unknown) => void = reportFailure
+): (input: T) => void {
+  const isRunning = useRef(false);
+  return async (input) => {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    try {
+      await work(input);
+    } catch (error) {
+      onFailure(error);
+    }
+    isRunning.current = false;
+  };
+}
+
+/** The same for a screen that draws how it goes. It may show a failure `inline`. */
 export function useAction<T = void>(
   work: (input: T) => Promise<unknown>,
   failures: "dialog" | "inline" = "dialog"
 ): Action<T> {
-  const isRunning = useRef(false);
-  const { mutate, isPending, error } = useMutation({
+  const { mutateAsync, isPending, error } = useMutation({
     mutationFn: (input: T) => work(input),
-    onError: failures === "dialog" ? reportFailure : undefined,
-    onSettled() {
-      isRunning.current = false;
-    },
   });
   return {
-    run(input) {
-      if (isRunning.current) return;
-      isRunning.current = true;
-      mutate(input);
-    },
+    run: useTap<T>(mutateAsync, failures === "inline" ? noop : undefined),
     isBusy: isPending,
     failure: error ? explain(error) : null,
   };

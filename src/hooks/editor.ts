@@ -8,7 +8,7 @@ import { usePlanner } from "@/context/planner";
 import type { Db } from "@/db/database";
 import { readDraft, removeDraft, writeDraft } from "@/db/drafts";
 import { findRecord, type Editor } from "@/db/records";
-import { useAction } from "./actions";
+import { useTap } from "./actions";
 import { confirmLeaving } from "./confirmations";
 import { useDraftWriter } from "./drafts";
 import { reportFailure } from "./failures";
@@ -152,7 +152,7 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
     else if (isSettled || (await confirmLeaving())) await discard(leave);
   });
 
-  const save = useAction((then: () => void) =>
+  const save = useTap((then: () => void) =>
     form.handleSubmit(async (checked) => {
       const values = cloneDeep(form.getValues());
       // Saving what was not changed would undo an edit that arrived meanwhile.
@@ -172,7 +172,7 @@ export function useRecordEditor<K extends Kind, T extends FieldValues>(
   return {
     form,
     hasErrors,
-    save: save.run,
+    save,
     discard,
     pictureTarget,
     setPictureTarget,

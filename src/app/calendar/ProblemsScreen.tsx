@@ -16,7 +16,7 @@ import {
   type LostEdit,
   type RefusedEdit,
 } from "@/db/problems";
-import { useAction } from "@/hooks/actions";
+import { useTap } from "@/hooks/actions";
 import { useProblems } from "@/hooks/problems";
 
 function useCalendarName(): string {
@@ -30,7 +30,7 @@ function useCalendarName(): string {
 function Lost({ edit }: { edit: LostEdit }): ReactNode {
   const { t } = useTranslation();
   const { save } = usePlanner();
-  const settle = useAction((choice: "current" | "mine") =>
+  const settle = useTap((choice: "current" | "mine") =>
     save((editor) => settleLostEdit(editor, edit, choice))
   );
   return (
@@ -41,14 +41,14 @@ function Lost({ edit }: { edit: LostEdit }): ReactNode {
           label={t("problems.keep")}
           icon="done"
           tone="blue"
-          onPress={() => settle.run("current")}
+          onPress={() => settle("current")}
         />
       </RecordVersion>
       <RecordVersion label={t("problems.mine")} record={edit.lost}>
         <Button
           label={t("problems.useMine")}
           icon="undo"
-          onPress={() => settle.run("mine")}
+          onPress={() => settle("mine")}
         />
       </RecordVersion>
     </Section>
@@ -58,7 +58,7 @@ function Lost({ edit }: { edit: LostEdit }): ReactNode {
 function Refused({ edit }: { edit: RefusedEdit }): ReactNode {
   const { t } = useTranslation();
   const { save } = usePlanner();
-  const settle = useAction((choice: "retry" | "forget") =>
+  const settle = useTap((choice: "retry" | "forget") =>
     save((editor) => settleRefusedEdit(editor, edit, choice))
   );
   return (
@@ -71,13 +71,13 @@ function Refused({ edit }: { edit: RefusedEdit }): ReactNode {
           label={t("common.retry")}
           icon="retry"
           tone="blue"
-          onPress={() => settle.run("retry")}
+          onPress={() => settle("retry")}
         />
         <Button
           label={t("problems.forget")}
           icon="remove"
           tone="danger"
-          onPress={() => settle.run("forget")}
+          onPress={() => settle("forget")}
         />
       </RecordVersion>
     </Section>

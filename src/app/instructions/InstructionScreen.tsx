@@ -17,7 +17,7 @@ import { Heading } from "@/components/Text";
 import { overlays } from "@/context/overlays";
 import { useClients, usePlanner } from "@/context/planner";
 import type { Routine } from "@/db/instructions";
-import { useAction } from "@/hooks/actions";
+import { useTap } from "@/hooks/actions";
 import { useRemoveInstruction, useRoutine } from "@/hooks/instructions";
 import { usePaper } from "@/hooks/paper";
 import { copyRoutine } from "@/sync/copy-routine";
@@ -34,10 +34,10 @@ function MoreActions({ navigation, routine }: Props): ReactNode {
   const paper = usePaper();
   const removeInstruction = useRemoveInstruction();
   const { instruction } = routine;
-  const remove = useAction(async () => {
+  const remove = useTap(async () => {
     if (await removeInstruction(instruction)) navigation.goBack();
   });
-  const duplicate = useAction(async () => {
+  const duplicate = useTap(async () => {
     const title = [...t("instructions.copyOf", { title: instruction.title })]
       .slice(0, limits.title)
       .join("");
@@ -57,13 +57,13 @@ function MoreActions({ navigation, routine }: Props): ReactNode {
       <Button
         label={t("instructions.duplicate")}
         icon="copy"
-        onPress={duplicate.run}
+        onPress={duplicate}
       />
       <Button
         label={t("common.delete")}
         icon="remove"
         tone="danger"
-        onPress={remove.run}
+        onPress={remove}
       />
     </>
   );

@@ -11,7 +11,7 @@ import { PicturePicker } from "@/components/pictures/PicturePicker";
 import { useOwner } from "@/context/owner";
 import { usePlanner } from "@/context/planner";
 import { setDeleted } from "@/db/instructions";
-import { useAction } from "@/hooks/actions";
+import { useTap } from "@/hooks/actions";
 import { confirmRemoval } from "@/hooks/confirmations";
 import { useEditorStart, type EditorStart } from "@/hooks/editor";
 import {
@@ -48,7 +48,7 @@ function SurveyForm({
       remove(index);
   }
 
-  const removeSurvey = useAction(async () => {
+  const removeSurvey = useTap(async () => {
     if (!(await confirmRemoval(t("surveyBuilder.theSurvey")))) return;
     await save((edit) => setDeleted(edit, "survey", ownerId, start.id, true));
     await editor.discard(navigation.goBack);
@@ -90,7 +90,7 @@ function SurveyForm({
             label={t("surveyBuilder.remove")}
             icon="remove"
             tone="danger"
-            onPress={removeSurvey.run}
+            onPress={removeSurvey}
           />
         )}
       </Page>

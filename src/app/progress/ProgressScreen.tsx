@@ -9,14 +9,14 @@ import { Thumbnail } from "@/components/pictures/Picture";
 import { PeriodSummary } from "@/components/progress/PeriodSummary";
 import { Row } from "@/components/Row";
 import { Section } from "@/components/Section";
-import { useAction } from "@/hooks/actions";
+import { useTap } from "@/hooks/actions";
 import { usePaper } from "@/hooks/paper";
 import { useChosenPeriod, useProgress } from "@/hooks/progress";
 
 function LookBack(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const share = useAction(usePaper().shareRuns);
+  const share = useTap(usePaper().shareRuns);
   return (
     <Section title={t("progress.lookBack")}>
       <Row
@@ -33,7 +33,7 @@ function LookBack(): ReactNode {
         icon="table"
         title={t("paper.shareRuns")}
         detail={t("paper.shareRunsHint")}
-        onPress={share.run}
+        onPress={share}
       />
     </Section>
   );

@@ -12,7 +12,7 @@ import { useFormats } from "@/context/clock";
 import { overlays } from "@/context/overlays";
 import { useOwner } from "@/context/owner";
 import { usePlanner } from "@/context/planner";
-import { useAction } from "@/hooks/actions";
+import { useTap } from "@/hooks/actions";
 import { useServerQuery } from "@/hooks/server-query";
 import { calls } from "@/services/api/calls";
 
@@ -22,7 +22,7 @@ export function PhonesScreen(): ReactNode {
   const owner = useOwner();
   const formats = useFormats();
   const phones = useServerQuery(calls.phones(owner.id));
-  const signOut = useAction(async (phoneId: string) => {
+  const signOut = useTap(async (phoneId: string) => {
     const isSure = await overlays.confirm({
       icon: "signOut",
       tone: "red",
@@ -69,7 +69,7 @@ export function PhonesScreen(): ReactNode {
                         label={t("phones.signOut")}
                         icon="signOut"
                         tone="danger"
-                        onPress={() => signOut.run(id)}
+                        onPress={() => signOut(id)}
                       />
                     </>
                   }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useTimed } from "@/context/clock";
 import { useOwner, useToday } from "@/context/owner";
 import type { FoundItem } from "@/db/agenda";
-import { useAction } from "@/hooks/actions";
+import { useTap } from "@/hooks/actions";
 import { useOccurrenceActions } from "@/hooks/occurrence-actions";
 import { Button } from "../Button";
 import { Inline } from "../Layout";
@@ -20,7 +20,7 @@ export function EventChanges({ item, event }: FoundItem): ReactNode {
   const { tz } = useOwner();
   const isOver = useTimed((now) => hasEnded(event, now, tz));
   const [isMoving, setMoving] = useState(false);
-  const remove = useAction(async () => {
+  const remove = useTap(async () => {
     if (await actions.remove(item)) navigation.goBack();
   });
   const { done, cancelled } = item;
@@ -65,7 +65,7 @@ export function EventChanges({ item, event }: FoundItem): ReactNode {
           label={t("common.delete")}
           icon="remove"
           tone="danger"
-          onPress={remove.run}
+          onPress={remove}
         />
       )}
       {isMoving && (

@@ -9,7 +9,7 @@ import {
   useSimpleView,
 } from "@/context/planner";
 import { forgetEndedLink } from "@/db/accounts";
-import { useAction } from "@/hooks/actions";
+import { useTap } from "@/hooks/actions";
 import {
   useEndedLinks,
   useProblems,
@@ -26,7 +26,7 @@ export function RemindersOffNotice(): ReactNode {
   const isOff = usePlannerState(
     ({ reminders }) => reminders?.allowed === false
   );
-  const turnOn = useAction(async () => {
+  const turnOn = useTap(async () => {
     await services.notifier.ask();
     await reminders.rescheduleWindow();
     if (!state.getState().reminders?.allowed)
@@ -39,7 +39,7 @@ export function RemindersOffNotice(): ReactNode {
       icon="remindersOff"
       tone="amber"
       message={t("reminders.off")}
-      action={{ label: t("common.openSettings"), onPress: turnOn.run }}
+      action={{ label: t("common.openSettings"), onPress: turnOn }}
     />
   );
 }
@@ -48,7 +48,7 @@ function EndedLinkNotices(): ReactNode {
   const { t } = useTranslation();
   const { database, changed } = usePlanner();
   const { role } = useAccount();
-  const forget = useAction(async (id: string) => {
+  const forget = useTap(async (id: string) => {
     await database.write((db) => forgetEndedLink(db, id));
     changed(["links"]);
   });
@@ -63,7 +63,7 @@ function EndedLinkNotices(): ReactNode {
         t("links.ended", { name: displayName, context: role }),
         unsentEdits > 0 && t("links.endedUnsent", { count: unsentEdits })
       )}
-      action={{ label: t("common.ok"), onPress: () => forget.run(id) }}
+      action={{ label: t("common.ok"), onPress: () => forget(id) }}
     />
   ));
 }

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { overlays } from "@/context/overlays";
 import { useAccount, usePlanner } from "@/context/planner";
 import { useExport } from "@/hooks/account-actions";
-import { useAction } from "@/hooks/actions";
+import { useTap } from "@/hooks/actions";
 import { SwitchRow } from "../form/SwitchRow";
 import { Row } from "../Row";
 
@@ -15,7 +15,7 @@ type Props = { account: Account };
 export function SimpleViewRow({ account }: Props): ReactNode {
   const { t } = useTranslation();
   const { accountId, changeAccount } = usePlanner();
-  const change = useAction(async (simpleView: boolean) => {
+  const change = useTap(async (simpleView: boolean) => {
     const isSure =
       account.id !== accountId ||
       (await overlays.confirm({
@@ -33,7 +33,7 @@ export function SimpleViewRow({ account }: Props): ReactNode {
       title={t("simpleView.title")}
       detail={t("simpleView.hint")}
       isOn={account.simpleView}
-      onChange={change.run}
+      onChange={change}
     />
   );
 }

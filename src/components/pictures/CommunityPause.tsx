@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { usePlanner, usePlannerState } from "@/context/planner";
-import { useAction } from "@/hooks/actions";
+import { useTap } from "@/hooks/actions";
 import { Banner } from "../Banner";
 
 /** Says why no new community photos arrive, and offers the way out. */
@@ -10,7 +10,7 @@ export function CommunityPause(): ReactNode {
   const { services, changeSettings, sync } = usePlanner();
   const isOn = usePlannerState(({ settings }) => settings.communityPhotos);
   const isAllowed = usePlannerState(({ galleryAllowed }) => galleryAllowed);
-  const resume = useAction(async () => {
+  const resume = useTap(async () => {
     if (!isOn) return changeSettings({ communityPhotos: true });
     return (await services.gallery.ask()) ?
         sync()
@@ -24,7 +24,7 @@ export function CommunityPause(): ReactNode {
       message={t(isOn ? "picker.pausedByGallery" : "picker.pausedBySetting")}
       action={{
         label: t(isOn ? "common.openSettings" : "picker.turnOn"),
-        onPress: resume.run,
+        onPress: resume,
       }}
     />
   );
