@@ -29,9 +29,14 @@ export function Stage({
   const isTyping = useIsKeyboardOpen();
   return (
     <View style={[styles.stage, isLandscape && styles.wideStage, style]}>
-      {isLandscape && <Scroller key={contentKey}>{lead}</Scroller>}
+      {isLandscape && (
+        <View style={styles.leadPane}>
+          {!isTyping && top}
+          <Scroller key={contentKey}>{lead}</Scroller>
+        </View>
+      )}
       <View style={[styles.main, isLandscape && styles.wideMain]}>
-        {!isTyping && top}
+        {!isTyping && !isLandscape && top}
         <Scroller key={contentKey}>
           {!isLandscape && lead}
           {children}
@@ -54,5 +59,6 @@ const styles = StyleSheet.create({
   },
   wideStage: { maxWidth: size.column * 2, paddingVertical: space.sm },
   main: { flex: 1, gap: space.md },
+  leadPane: { flex: 1, gap: space.sm },
   wideMain: { flex: 1.2, gap: space.sm },
 });

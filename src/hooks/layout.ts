@@ -10,6 +10,15 @@ export function useIsLandscape(): boolean {
   return width > height;
 }
 
+export function useIsLow(): boolean {
+  return useWindowDimensions().height < 600;
+}
+
+/** Brings the message of an empty list near the middle of the screen. */
+export function useRoomAboveMessage(): FlexStyle {
+  return { paddingTop: Math.max(0, useWindowDimensions().height / 2 - 280) };
+}
+
 /** Whether a small screen or large text leaves little room for things side by side. */
 export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { radius, size, space } from "@/constants/theme";
-import { useHasLargeText, useIsLandscape } from "@/hooks/layout";
+import { useHasLargeText, useIsLandscape, useIsLow } from "@/hooks/layout";
 import { usePalette } from "@/utils/use-palette";
 import { Input } from "../form/Input";
 import { Icon } from "../Icon";
@@ -71,6 +71,7 @@ export function AnswerInput({
   const { t } = useTranslation();
   const minHeight = useIsLandscape() ? 128 : 160;
   const hasLargeText = useHasLargeText();
+  const isLow = useIsLow();
   if (question.type === "text") {
     return (
       <Input
@@ -105,11 +106,15 @@ export function AnswerInput({
     );
   }
   return (
-    <Column role="radiogroup" aria-label={question.prompt}>
+    <Column
+      gap={isLow ? "sm" : "md"}
+      role="radiogroup"
+      aria-label={question.prompt}
+    >
       {question.options.map((option, index) => {
         const pictureId = question.optionPictureIds?.[index];
         return (
-          <Inline key={index}>
+          <Inline key={index} style={styles.line}>
             <Tile
               label={option}
               isChosen={value === option}
@@ -117,10 +122,14 @@ export function AnswerInput({
               onPress={() => onChange(option)}
             >
               {pictureId ?
-                <Thumbnail id={pictureId} />
+                <View style={styles.picture}>
+                  <Thumbnail id={pictureId} side={isLow ? 44 : undefined} />
+                </View>
               : <View />}
             </Tile>
-            <ListenButton text={option} subject={option} />
+            <View style={styles.listen}>
+              <ListenButton text={option} subject={option} />
+            </View>
           </Inline>
         );
       })}
@@ -148,7 +157,11 @@ const styles = StyleSheet.create({
     alignItems: "flex-start",
     paddingRight: space.sm,
   },
+  line: { alignItems: "stretch" },
+  picture: { alignSelf: "flex-start" },
   label: { flexShrink: 1 },
+  // Beside a long option it stays at the start.
+  listen: { maxHeight: 84, justifyContent: "center" },
   tick: { position: "absolute", top: space.sm, right: space.sm },
   text: { minHeight: 140 },
 });

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import type { AgendaItem } from "@/db/agenda";
 import { useWhenWords } from "@/hooks/agenda";
 import { useDoneExpiry } from "@/hooks/expiry";
-import { useIsCramped } from "@/hooks/layout";
+import { useIsCramped, useIsLow } from "@/hooks/layout";
 import { useReadAloud } from "@/hooks/speech";
 import { useSteadyPress } from "@/hooks/steady-press";
 import { asSentences } from "@/utils/words";
@@ -37,27 +37,20 @@ export function RunCaution({ item, caution, onGoOn }: Props): ReactNode {
   });
   const spoken = asSentences(title, message);
   useReadAloud(spoken);
+  const isLow = useIsLow();
   const side = useIsCramped() ? 88 : 136;
   return (
     <Stage
       style={shield}
       lead={
-        <>
-          <Inline gap="lg" style={styles.signs}>
-            <Thumbnail id={item.pictureId} fallback="upcoming" side={side}>
-              <StatusMark item={item} />
-            </Thumbnail>
-            {!item.done && !item.cancelled && (
-              <Emblem icon={status} tone={statusTones[status]} size={side} />
-            )}
-          </Inline>
-          <Heading variant="step" centered>
-            {title}
-          </Heading>
-          <Text variant="body" color="inkSoft" centered>
-            {message}
-          </Text>
-        </>
+        <Inline gap="lg" style={styles.signs}>
+          <Thumbnail id={item.pictureId} fallback="upcoming" side={side}>
+            <StatusMark item={item} />
+          </Thumbnail>
+          {!item.done && !item.cancelled && (
+            <Emblem icon={status} tone={statusTones[status]} size={side} />
+          )}
+        </Inline>
       }
       footer={
         <Column>
@@ -67,19 +60,31 @@ export function RunCaution({ item, caution, onGoOn }: Props): ReactNode {
             icon="start"
             onPress={steady(onGoOn)}
           />
-          <Button
-            large
-            label={t("caution.stop")}
-            icon="previous"
-            tone="blue"
-            onPress={steady(navigation.goBack)}
-          />
+          <Inline gap="md">
+            <ListenButton text={spoken} subject={title} />
+            <Button
+              large
+              style={styles.stop}
+              label={t("caution.stop")}
+              icon="previous"
+              tone="blue"
+              onPress={steady(navigation.goBack)}
+            />
+          </Inline>
         </Column>
       }
     >
-      <ListenButton text={spoken} />
+      <Heading variant={isLow ? "heading" : "step"} centered>
+        {title}
+      </Heading>
+      <Text variant="body" color="inkSoft" centered>
+        {message}
+      </Text>
     </Stage>
   );
 }
 
-const styles = StyleSheet.create({ signs: { justifyContent: "center" } });
+const styles = StyleSheet.create({
+  stop: { flex: 1 },
+  signs: { justifyContent: "center" },
+});

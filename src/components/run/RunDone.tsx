@@ -1,6 +1,7 @@
 import { addDays, SECOND } from "@picture-steps/core/days";
 import { dueOrNext } from "@picture-steps/core/status";
 import { StackActions, useNavigation } from "@react-navigation/native";
+import { clamp } from "es-toolkit";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -11,6 +12,7 @@ import { useOwner, useToday } from "@/context/owner";
 import { useSessionPhase } from "@/context/session";
 import { useAgenda, useWhenWords } from "@/hooks/agenda";
 import { useDoneExpiry } from "@/hooks/expiry";
+import { useIsCramped } from "@/hooks/layout";
 import { useReadAloud } from "@/hooks/speech";
 import { useSteadyPress } from "@/hooks/steady-press";
 import { usePalette } from "@/utils/use-palette";
@@ -19,7 +21,7 @@ import { Button } from "../Button";
 import { StatusBadge } from "../calendar/StatusBadge";
 import { StatusMark } from "../calendar/StatusMark";
 import { Icon } from "../Icon";
-import { Column } from "../Layout";
+import { Column, Inline } from "../Layout";
 import { ListenButton } from "../ListenButton";
 import { Page } from "../Page";
 import { Thumbnail } from "../pictures/Picture";
@@ -52,7 +54,7 @@ function Reward({
   message,
 }: Finished & { message: string }): ReactNode {
   const { green } = usePalette();
-  const side = useWindowDimensions().height < 700 ? 136 : 220;
+  const side = clamp(useWindowDimensions().height - 520, 112, 220);
   const { t } = useTranslation();
   return (
     <Column style={styles.reward}>
@@ -96,6 +98,7 @@ export function RunDone({
   const goHome = useGoHome();
   useDoneExpiry(goHome);
   const today = useToday();
+  const isCramped = useIsCramped();
   const { steady, shield } = useSteadyPress();
   const { isClient } = useOwner();
   const agenda = useAgenda({ from: addDays(today, -1), to: addDays(today, 1) });
@@ -119,13 +122,17 @@ export function RunDone({
       style={shield}
       lead={<Reward pictureId={pictureId} message={message} />}
       footer={
-        <Button
-          large
-          label={t("run.home")}
-          icon="upcoming"
-          tone="blue"
-          onPress={steady(goHome)}
-        />
+        <Inline gap="md">
+          <ListenButton text={spoken ?? message} subject={t("run.done")} />
+          <Button
+            large
+            style={styles.home}
+            label={t("run.home")}
+            icon="upcoming"
+            tone="blue"
+            onPress={steady(goHome)}
+          />
+        </Inline>
       }
     >
       {next && (
@@ -135,7 +142,11 @@ export function RunDone({
           </Text>
           <Row
             lead={
-              <Thumbnail id={next.pictureId} fallback="upcoming" side={88} />
+              <Thumbnail
+                id={next.pictureId}
+                fallback="upcoming"
+                side={isCramped ? undefined : 88}
+              />
             }
             title={next.details.title}
             detail={whenWords(next)}
@@ -144,13 +155,13 @@ export function RunDone({
           </Row>
         </>
       )}
-      <ListenButton text={spoken ?? message} />
     </Stage>
   );
 }
 
 const styles = StyleSheet.create({
   reward: { alignItems: "center", paddingVertical: space.xs },
+  home: { flex: 1 },
   disc: {
     width: 136,
     height: 136,

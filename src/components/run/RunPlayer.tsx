@@ -3,7 +3,7 @@ import { limits } from "@picture-steps/core/limits";
 import { answerFault } from "@picture-steps/core/runs";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/theme";
 import { useOwner } from "@/context/owner";
 import type { RunStart } from "@/db/run-start";
@@ -21,20 +21,10 @@ import { AnswerInput } from "./AnswerInput";
 import { Position } from "./Position";
 import { RunDone, SurveySent } from "./RunDone";
 import { StepTimer } from "./StepTimer";
+import { Prompt, Words } from "./Words";
 
 /** How long someone may be busy with one step, beyond its timer. */
 const LONGEST_STEP = 30 * MINUTE;
-
-/** A longer text gets smaller type, to leave its picture and timer room. */
-function Words({ text }: { text: string }): ReactNode {
-  const isLow = useWindowDimensions().height < 600;
-  const isLong = text.length > (isLow ? 30 : 80);
-  return (
-    <Text variant={isLong ? "heading" : "step"} centered>
-      {text}
-    </Text>
-  );
-}
 
 type Props = { start: RunStart; onNext: () => void; reopen: () => void };
 
@@ -110,53 +100,56 @@ export function RunPlayer({ start, onNext, reopen }: Props): ReactNode {
             label={step.text}
             style={styles.picture}
           />
-        : <>
-            {words}
-            {question && <ListenButton text={spoken} />}
-          </>
+        : question ?
+          <Prompt text={text} spoken={spoken} subject={where} />
+        : words
       }
       footer={
-        <View style={styles.buttons}>
-          <Button
-            large
-            label={t("common.back")}
-            icon="previous"
-            disabled={position === 0}
-            style={styles.back}
-            onPress={steady(run.back)}
-          />
-          <Button
-            large
-            label={t(
-              !isLast ? "run.next"
-              : step ? "run.finish"
-              : "survey.submit"
-            )}
-            icon={isLast ? "done" : "next"}
-            tone={
-              fault ? "plain"
-              : isLast ?
-                "green"
-              : "blue"
-            }
-            isBusy={run.isFinishing}
-            style={styles.next}
-            onPress={fault ? () => setRefusedAt(position) : steady(goOn)}
-          />
-        </View>
+        <>
+          {step?.durationSec ?
+            <Inline gap="lg">
+              <ListenButton text={spoken} subject={where} />
+              <StepTimer
+                key={step.id}
+                seconds={step.durationSec}
+                startedAt={timers[step.id]}
+                onRestart={() => run.restartTimer(step.id)}
+              />
+            </Inline>
+          : step && <ListenButton text={spoken} />}
+          <View style={styles.buttons}>
+            <Button
+              large
+              label={t("common.back")}
+              icon="previous"
+              disabled={position === 0}
+              style={styles.back}
+              onPress={steady(run.back)}
+            />
+            <Button
+              large
+              label={t(
+                !isLast ? "run.next"
+                : step ? "run.finish"
+                : "survey.submit"
+              )}
+              icon={isLast ? "done" : "next"}
+              tone={
+                fault ? "plain"
+                : isLast ?
+                  "green"
+                : "blue"
+              }
+              isBusy={run.isFinishing}
+              style={styles.next}
+              onPress={fault ? () => setRefusedAt(position) : steady(goOn)}
+            />
+          </View>
+        </>
       }
     >
       {step?.pictureId && words}
-      {step?.durationSec ?
-        <Inline gap="lg">
-          <ListenButton text={spoken} subject={where} />
-          <StepTimer
-            seconds={step.durationSec}
-            startedAt={timers[step.id]}
-            onRestart={() => run.restartTimer(step.id)}
-          />
-        </Inline>
-      : step && <ListenButton text={spoken} />}
+
       {question && (
         <AnswerInput
           question={question}

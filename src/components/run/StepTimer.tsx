@@ -37,6 +37,7 @@ export function StepTimer({ seconds, startedAt, onRestart }: Props): ReactNode {
   const time = toIso(left * SECOND)
     .slice(11, 19)
     .replace(/^(00:)?0?/, "");
+  const color = isOver ? "greenInk" : "inkSoft";
   return (
     <Inline fill>
       <Column gap="xs" fill>
@@ -47,12 +48,8 @@ export function StepTimer({ seconds, startedAt, onRestart }: Props): ReactNode {
           height={28}
         />
         <Inline style={styles.words}>
-          {isOver && <Icon name="done" color="greenInk" />}
-          <Text
-            variant="label"
-            color={isOver ? "greenInk" : "inkSoft"}
-            role={isOver ? "alert" : "timer"}
-          >
+          <Icon name={isOver ? "done" : "timer"} color={color} />
+          <Text variant="label" color={color} role={isOver ? "alert" : "timer"}>
             {isOver ? t("run.timeIsUp") : t("time.left", { time })}
           </Text>
         </Inline>

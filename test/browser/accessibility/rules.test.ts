@@ -103,11 +103,12 @@ test("a long step can be read to its end without a swipe", async ({
   const { page } = await openPhone((await addExtremes(server)).user);
   await tap(page, "Start");
   await reach(page, "Step 1 of 3");
-  const timer = page.getByRole("timer");
-  await expect(timer).not.toBeInViewport();
+  const words = text(page, /^Sort and then/);
+  await expect(words).not.toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole("timer")).toBeInViewport();
+  await expect(button(page, /^Listen/)).toBeInViewport();
 
   await tap(page, "Show what is below");
-  await expect(timer).toBeInViewport();
   await expect(button(page, "Show what is below")).toBeHidden();
 });
 
