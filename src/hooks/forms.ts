@@ -34,7 +34,7 @@ const inPlainWords: z.core.$ZodErrorMap = (issue) => {
 /** A form that checks its values by the rules that the server uses. */
 export function useCheckedForm<T extends FieldValues>(
   schema: FormSchema<T>,
-  initial: T
+  initial: Partial<T>
 ): Form<T> {
   return useForm<T, unknown, T>({
     defaultValues: initial as DefaultValues<T>,

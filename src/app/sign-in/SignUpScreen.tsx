@@ -1,6 +1,6 @@
 import { signUpSchema } from "@picture-steps/core/api/auth";
 import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Submit } from "@/components/form/Submit";
 import { NewPasswordField, TextField } from "@/components/form/TextField";
@@ -19,9 +19,9 @@ export function SignUpScreen({ route }: RouteProps<"SignUp">): ReactNode {
     code: "",
     displayName: "",
     password: "",
-    role: "user",
   });
   const { control, setValue } = form;
+  const role = useController({ control, name: "role" });
   const submit = useSubmit(
     form,
     (body) => signIn({ way: "sign-up", body }),
@@ -48,8 +48,9 @@ export function SignUpScreen({ route }: RouteProps<"SignUp">): ReactNode {
         />
         <NewPasswordField control={control} name="password" />
         <RoleChoice
-          chosen={useWatch({ control, name: "role" })}
-          onPress={(role) => setValue("role", role)}
+          chosen={role.field.value}
+          error={role.fieldState.error && t("errors.role_needed")}
+          onPress={role.field.onChange}
         />
         <Submit action={submit} label={t("signUp.submit")} />
       </MailedCode>

@@ -12,7 +12,7 @@ import { RoleChoice } from "./RoleChoice";
 function Newcomer({ idToken }: { idToken: string }): ReactNode {
   const { t } = useTranslation();
   const { signIn } = useSessionActions();
-  const [role, setRole] = useState<Role>("user");
+  const [role, setRole] = useState<Role>();
   const create = useAction(
     () => signIn({ way: "google", body: { idToken, role } }),
     "inline"

@@ -6,16 +6,19 @@ import { Column } from "../Layout";
 import { Row } from "../Row";
 import { TickBox } from "../TickBox";
 
+/** A role cannot be changed later, so none is chosen in advance. */
 export function RoleChoice({
   chosen,
+  error,
   onPress,
 }: {
-  chosen: Role | null;
+  chosen?: Role;
+  error?: string;
   onPress: (role: Role) => void;
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Field label={t("signUp.role")}>
+    <Field label={t("signUp.role")} error={error}>
       <Column gap="sm" role="radiogroup" aria-label={t("signUp.role")}>
         {roles.map((role) => (
           <Row

@@ -116,6 +116,9 @@ test("people sign up in either role with a mailed code", async ({
     "New password": password,
   });
   await tap(page, "Create account");
+  await expect(text(page, "Choose who the account is for.")).toBeVisible();
+  await radio(page, "I plan my own day").click();
+  await tap(page, "Create account");
   await expect(text(page, "No events yet. Add your first one.")).toBeVisible();
   await expect(page.getByRole("tab", { name: "Clients" })).toBeHidden();
 });
@@ -131,6 +134,8 @@ test("Google creates an account, signs in to it again and confirms its deletion"
     });
 
   await throughGoogle("Continue with Google");
+  await tap(page, "Create account");
+  await expect(text(page, "Choose who the account is for.")).toBeVisible();
   await radio(page, "I support someone").click();
   await tap(page, "Create account");
   await openTab(page, "Settings");
