@@ -21,7 +21,7 @@ import { useSessionPhase } from "@/context/session";
 import type { FoundItem } from "@/db/agenda";
 import { useAgendaItem, useStatus, useWhenWords } from "@/hooks/agenda";
 import { useDoneExpiry } from "@/hooks/expiry";
-import { useHasLargeText, useIsCramped } from "@/hooks/layout";
+import { useHasLargeText, useIsCramped, useIsLow } from "@/hooks/layout";
 import { useReadAloud } from "@/hooks/speech";
 import { asSentences } from "@/utils/words";
 import type { RouteProps } from "../routes";
@@ -41,7 +41,8 @@ function EventDetail({
   );
   useReadAloud(spoken);
   const hasLargeText = useHasLargeText();
-  const minHeight = useIsCramped() ? 160 : 260;
+  const isLow = useIsLow();
+  const minHeight = useIsCramped() || isLow ? 160 : 260;
   return (
     <Stage
       lead={
@@ -59,7 +60,7 @@ function EventDetail({
       }
       footer={<MainAction item={item} />}
     >
-      <Inline>
+      <Inline style={styles.heading}>
         <Column gap="xs" fill>
           <Heading variant="step">{title}</Heading>
           <StatusBadge item={item} showsComing />
@@ -68,8 +69,8 @@ function EventDetail({
       </Inline>
       {hasLargeText && <ListenButton text={spoken} />}
       {canEdit && <ProblemNotice recordId={item.eventId} />}
-      {description !== "" && <Text variant="body">{description}</Text>}
       <EventFacts {...found} />
+      {description !== "" && <Text variant="body">{description}</Text>}
       {canEdit && <EventChanges {...found} />}
     </Stage>
   );
@@ -107,5 +108,6 @@ export function EventDetailScreen({
 
 const styles = StyleSheet.create({
   picture: { flexGrow: 1 },
+  heading: { alignItems: "flex-start" },
   empty: { minHeight: 96, maxHeight: 200 },
 });

@@ -4,7 +4,7 @@ import { dueOrNext } from "@picture-steps/core/status";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AddButton } from "@/components/AddButton";
 import { Banner } from "@/components/Banner";
 import { AgendaList } from "@/components/calendar/AgendaList";
@@ -16,17 +16,18 @@ import { NowCard } from "@/components/calendar/NowCard";
 import { EmptyState } from "@/components/EmptyState";
 import { Loaded } from "@/components/Loaded";
 import { OwnerScreen } from "@/components/OwnerScreen";
-import { Page } from "@/components/Page";
 import { PaperButtons } from "@/components/PaperButtons";
 import { WhenReceived } from "@/components/people/WhenReceived";
+import { Scroller } from "@/components/Scroller";
 import { Section } from "@/components/Section";
+import { space } from "@/constants/theme";
 import { useMinute } from "@/context/clock";
 import { useOwner, useToday } from "@/context/owner";
 import { useAccount, useFirstPull, useSimpleView } from "@/context/planner";
 import { useServices } from "@/context/services";
 import type { AgendaItem } from "@/db/agenda";
 import { useAgenda, useHasEvents } from "@/hooks/agenda";
-import { useIsLandscape } from "@/hooks/layout";
+import { useIsLandscape, useRoomAboveMessage } from "@/hooks/layout";
 import { usePaper } from "@/hooks/paper";
 
 /** Until the last record is here, something done may still look missed. */
@@ -80,7 +81,7 @@ function Agenda({
 }): ReactNode {
   const isSimple = useSimpleView();
   const isLandscape = useIsLandscape();
-  const { height } = useWindowDimensions();
+  const lowered = useRoomAboveMessage();
   const now = useMinute();
   const today = week.from;
   const items = useMemo(
@@ -92,8 +93,8 @@ function Agenda({
   return (
     <View style={styles.panes}>
       {isLandscape && card && (
-        <View style={styles.pane}>
-          <Page>{card}</Page>
+        <View style={[styles.pane, styles.cardPane]}>
+          <Scroller>{card}</Scroller>
         </View>
       )}
       <View style={styles.pane}>
@@ -109,7 +110,7 @@ function Agenda({
           }
           footer={
             items.length === 0 ?
-              <View style={!card && !isLandscape && { paddingTop: height / 5 }}>
+              <View style={!card && lowered}>
                 <WhenReceived>
                   <NothingPlanned />
                 </WhenReceived>
@@ -169,4 +170,5 @@ export function UpcomingScreen(): ReactNode {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row" },
   pane: { flex: 1 },
+  cardPane: { paddingLeft: space.lg },
 });

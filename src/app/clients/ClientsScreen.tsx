@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { groupBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { ChangeNotices } from "@/components/calendar/Notices";
 import { EmptyState } from "@/components/EmptyState";
@@ -15,6 +16,7 @@ import { Section } from "@/components/Section";
 import { useOpenCalendar, useOwner } from "@/context/owner";
 import { useClients } from "@/context/planner";
 import { useClientStates } from "@/hooks/client-state";
+import { useRoomAboveMessage } from "@/hooks/layout";
 
 export function ClientsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +30,7 @@ export function ClientsScreen(): ReactNode {
       t(gravest === "fine" ? "clients.allWell" : "clients.needAttention")
     )
   ).flat(2);
+  const lowered = useRoomAboveMessage();
   const add = (): void => navigation.navigate("AddClient");
   return (
     <Screen
@@ -43,14 +46,16 @@ export function ClientsScreen(): ReactNode {
                 <>
                   <ChangeNotices />
                   {clients.length === 0 && (
-                    <EmptyState icon="clients" message={t("clients.empty")}>
-                      <Button
-                        label={t("clients.add")}
-                        icon="add"
-                        tone="amber"
-                        onPress={add}
-                      />
-                    </EmptyState>
+                    <View style={lowered}>
+                      <EmptyState icon="clients" message={t("clients.empty")}>
+                        <Button
+                          label={t("clients.add")}
+                          icon="add"
+                          tone="amber"
+                          onPress={add}
+                        />
+                      </EmptyState>
+                    </View>
                   )}
                 </>
               }

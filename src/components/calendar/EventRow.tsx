@@ -60,7 +60,7 @@ function OccurrenceRow({ item }: Props): ReactNode {
           fallback="upcoming"
           side={isSimple ? 104 : undefined}
         >
-          {status === "cancelled" && <StatusMark item={item} />}
+          <StatusMark item={item} />
         </Thumbnail>
       }
       title={details.title}

@@ -33,7 +33,12 @@ export function MainAction({ item }: { item: AgendaItem }): ReactNode {
       <Button
         large
         label={t("event.start")}
-        icon={mustWait ? "coming" : "start"}
+        icon={
+          item.cancelled ? "cancelled"
+          : mustWait ?
+            "coming"
+          : "start"
+        }
         tone={caution ? "plain" : "blue"}
         style={shield}
         onPress={steady(() => navigation.navigate("Runner", request))}

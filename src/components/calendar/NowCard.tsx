@@ -23,6 +23,9 @@ import { Touchable } from "../Touchable";
 import { MainAction } from "./MainAction";
 import { StatusBadge } from "./StatusBadge";
 
+/** A longer one gets smaller type, to keep the button in sight. */
+const LONG_TITLE = 30;
+
 type Props = { item: AgendaItem };
 
 function timeWords(status: Status, left: number): string {
@@ -39,7 +42,8 @@ export function NowCard({ item }: Props): ReactNode {
   const status = useStatus(item);
   const isLandscape = useIsLandscape();
   const isCramped = useIsCramped();
-  const isStacked = useSimpleView() && !isLandscape;
+  const isSimple = useSimpleView();
+  const isStacked = isSimple && !isLandscape;
   const { eventId, date, details, pictureId } = item;
   const when = useWhenWords()(item);
   const { left, share } = timeLeft(item, useMinute());
@@ -69,12 +73,26 @@ export function NowCard({ item }: Props): ReactNode {
             : <Thumbnail
                 id={pictureId}
                 fallback="upcoming"
-                side={isLandscape || isCramped ? 88 : 112}
+                side={
+                  isSimple ? 136
+                  : isLandscape || isCramped ?
+                    88
+                  : 112
+                }
               />
           }
         >
           <StatusBadge item={item} showsComing />
-          <Text variant={isStacked ? "step" : "heading"}>{details.title}</Text>
+          <Text
+            variant={
+              details.title.length > LONG_TITLE ? "title"
+              : isStacked ?
+                "step"
+              : "heading"
+            }
+          >
+            {details.title}
+          </Text>
           <Text color="inkSoft">{when}</Text>
           {left < DAY && (
             <Text variant="label" aria-live="off">
@@ -87,7 +105,7 @@ export function NowCard({ item }: Props): ReactNode {
         label={time}
         share={share}
         color={status === "coming" ? "blue" : "amber"}
-        height={20}
+        height={isLandscape ? 12 : 20}
       />
       <Inline gap="md">
         <ListenButton text={spoken} subject={details.title} />
@@ -100,5 +118,5 @@ export function NowCard({ item }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  low: { padding: space.md, gap: space.sm },
+  low: { padding: space.sm, gap: space.sm },
 });
