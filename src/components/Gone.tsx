@@ -1,26 +1,34 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useReadAloud } from "@/hooks/speech";
+import { t } from "@/i18n/i18n";
 import { Button } from "./Button";
 import { EmptyPage } from "./EmptyState";
+import { Column, Inline } from "./Layout";
 import { ListenButton } from "./ListenButton";
 
-/** What an old reminder opens once its event or instruction has been deleted. */
-export function Gone(): ReactNode {
-  const { t } = useTranslation();
+/** Takes the place of something that has been deleted, as when an old reminder is opened. */
+export function Gone({
+  message = t("event.gone"),
+}: {
+  message?: string;
+}): ReactNode {
   const navigation = useNavigation();
-  useReadAloud(t("event.gone"));
+  useReadAloud(message);
   return (
-    <EmptyPage icon="cancelled" message={t("event.gone")}>
-      <ListenButton text={t("event.gone")} />
-      <Button
-        large
-        label={t("caution.stop")}
-        icon="previous"
-        tone="blue"
-        onPress={navigation.goBack}
-      />
+    <EmptyPage icon="cancelled" message={message}>
+      <Inline gap="md">
+        <ListenButton text={message} subject={message} />
+        <Column fill>
+          <Button
+            large
+            label={t("caution.stop")}
+            icon="previous"
+            tone="blue"
+            onPress={navigation.goBack}
+          />
+        </Column>
+      </Inline>
     </EmptyPage>
   );
 }

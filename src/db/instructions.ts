@@ -56,7 +56,7 @@ export async function listInstructions(
 export type Routine = {
   instruction: Instruction & { rev: string };
   survey: (Survey & { rev: string }) | null;
-};
+} & Pick<InstructionSummary, "pictureId">;
 
 /** An instruction with its survey, unless it is deleted. */
 export async function findRoutine(
@@ -67,7 +67,8 @@ export async function findRoutine(
   const instruction = await findRecord(db, "instruction", ownerId, id);
   if (!instruction || instruction.deleted) return null;
   const survey = await findRecord(db, "survey", ownerId, id);
-  return { instruction, survey: survey?.deleted ? null : survey };
+  const [{ pictureId }] = await summariseInstructions(db, ownerId, [id]);
+  return { instruction, pictureId, survey: survey?.deleted ? null : survey };
 }
 
 export async function countLinkedEvents(

@@ -44,7 +44,7 @@ export async function readRunStart(
   const item =
     (occurrence && (await findAgendaItem(db, owner, occurrence))?.item) ?? null;
   if (!routine?.instruction.steps.length || (occurrence && !item)) return null;
-  const { title, pictureId, steps } = routine.instruction;
+  const { title, steps } = routine.instruction;
   const questions = routine.survey?.questions ?? [];
   const caution =
     item && !owner.isClient ? cautionBefore(item, now, owner.tz) : null;
@@ -77,7 +77,7 @@ export async function readRunStart(
     : 0;
   return {
     title,
-    pictureId: item?.pictureId ?? pictureId,
+    pictureId: item?.pictureId ?? routine.pictureId,
     steps,
     questions,
     item,

@@ -68,6 +68,7 @@ export type RunInProgress = {
   title: string;
   steps: Step[];
   index: number;
+  pictureId: string | null;
 };
 
 /** The latest run that is worth going back to. */
@@ -87,7 +88,9 @@ export async function findRunInProgress(
       : await isOvertaken(db, run);
     if (!routine?.instruction.steps.length || isSettled) continue;
     const { title, steps } = routine.instruction;
-    return { run, title, steps, index: resumeIndex(run, steps) };
+    const index = resumeIndex(run, steps);
+    const pictureId = steps[index].pictureId ?? routine.pictureId;
+    return { run, title, steps, index, pictureId };
   }
   return null;
 }

@@ -52,7 +52,7 @@ function CopyForm({
       (await planner.database.read((db) => ownPhotosOf(db, routine))).length >
         0;
     setAsking(mustAsk);
-    if (mustAsk) return;
+    if (mustAsk) return setChosen(targets.map(({ id }) => id));
     await planner.save(async (editor) => {
       for (const { id } of targets)
         await copyRoutine(planner, editor, routine, id, withPhotos);
@@ -104,7 +104,11 @@ function CopyForm({
           onClose={() => setAsking(false)}
         >
           <Text variant="body">
-            {t("copy.photosHint", { name: owner.account.displayName })}
+            {t("copy.photosHint", {
+              name: owner.account.displayName,
+              other: targets.at(0)?.displayName,
+              count: targets.length,
+            })}
           </Text>
           <Button
             label={t("copy.withoutPhotos")}
@@ -137,7 +141,7 @@ export function CopyToClientsScreen({
               routine={routine}
               onDone={() => navigation.isFocused() && navigation.goBack()}
             />
-          : <Gone />
+          : <Gone message={t("instructions.gone")} />
         }
       </Loaded>
     </OwnerScreen>

@@ -10,6 +10,7 @@ import { List } from "@/components/List";
 import { Loaded } from "@/components/Loaded";
 import { OwnerScreen } from "@/components/OwnerScreen";
 import { PaperButtons } from "@/components/PaperButtons";
+import { BesidePicture } from "@/components/pictures/BesidePicture";
 import { Thumbnail } from "@/components/pictures/Picture";
 import { Row } from "@/components/Row";
 import { Section } from "@/components/Section";
@@ -77,7 +78,11 @@ function InstructionDetail({ navigation, routine }: Props): ReactNode {
     <List
       header={
         <>
-          <Heading variant="step">{title}</Heading>
+          <BesidePicture
+            picture={routine.pictureId && <Thumbnail id={routine.pictureId} />}
+          >
+            <Heading variant="step">{title}</Heading>
+          </BesidePicture>
           <ProblemNotice recordId={id} />
           <Button
             large
@@ -152,7 +157,7 @@ export function InstructionScreen({
         {(data) =>
           data ?
             <InstructionDetail navigation={navigation} routine={data} />
-          : <Gone />
+          : <Gone message={t("instructions.gone")} />
         }
       </Loaded>
     </OwnerScreen>

@@ -7,6 +7,7 @@ import { readyMadeRoutines } from "@/i18n/en/ready-made";
 import { Column } from "../Layout";
 import { Loaded } from "../Loaded";
 import { Page } from "../Page";
+import { CommunityPause } from "../pictures/CommunityPause";
 import { Sheet } from "../Sheet";
 import { Heading } from "../Text";
 import { InstructionRow } from "./InstructionRow";
@@ -24,6 +25,7 @@ export function ReadyMadeSheet({ onPick, onClose }: Props): ReactNode {
       <Loaded query={useStarterPictureIds()}>
         {(ids) => (
           <Page>
+            <CommunityPause />
             {(["living", "exercise"] as const).map((group) => (
               <Column key={group} gap="sm">
                 <Heading variant="action">

@@ -19,7 +19,7 @@ export function ResumeBar(): ReactNode {
   const found = useRunInProgress();
   const growth = useBarTextGrowth();
   if (!found) return null;
-  const { run, title, steps, index } = found;
+  const { run, title, steps, index, pictureId } = found;
   const where = t("run.stepOf", { number: index + 1, total: steps.length });
   const request = {
     ownerId: run.ownerId,
@@ -33,11 +33,7 @@ export function ResumeBar(): ReactNode {
         style={[styles.bar, { backgroundColor: palette.blue }]}
         onPress={() => navigation.navigate("Runner", request)}
       >
-        <Thumbnail
-          id={steps[index].pictureId}
-          fallback="steps"
-          side={size.target}
-        />
+        <Thumbnail id={pictureId} fallback="steps" side={size.target} />
         <View style={styles.words}>
           <Text
             variant="action"

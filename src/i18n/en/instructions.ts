@@ -10,6 +10,7 @@ export const instructions = {
     startNow: "Start now",
     duplicate: "Duplicate",
     copyOf: "Copy of {{title}}",
+    gone: "This instruction was deleted. Its events stay, without steps.",
     duplicated: "This is the new copy.",
     deleteLinked_one:
       "{{count}} event uses it. The event stays, without steps.",
@@ -128,8 +129,10 @@ export const instructions = {
     done_one: "Copied to {{count}} client.",
     done_other: "Copied to {{count}} clients.",
     photosQuestion: "Share {{name}}’s photos?",
-    photosHint:
-      "This instruction has {{name}}’s own photos. If you copy them, the other clients and their support persons will see them.",
+    photosHint_one:
+      "This instruction has {{name}}’s own photos. If you copy them, {{other}} and their support persons will see them.",
+    photosHint_other:
+      "This instruction has {{name}}’s own photos. If you copy them, {{count}} other clients and their support persons will see them.",
     withPhotos: "Copy with the photos",
     withoutPhotos: "Copy without them",
   },

@@ -189,7 +189,7 @@ export const readyMadeRoutines: ReadyMadeRoutine[] = [
       { text: "Take your phone with you.", picture: "phone" },
       { text: "Lock the door behind you.", picture: "key" },
       {
-        text: "Walk a way that you know. Cross roads only at a crossing.",
+        text: "Walk on streets you know. Only cross the road at a crossing.",
         picture: "walk",
         durationSec: 600,
       },
