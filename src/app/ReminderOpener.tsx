@@ -12,7 +12,8 @@ export function ReminderOpener(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ownerId = usePlanner().accountId;
-  useReminderTaps(async ({ title, occurrence, instructionId, snooze }) => {
+  useReminderTaps(async (tapped) => {
+    const { title, occurrence, instructionId, pictureId, snooze } = tapped;
     const name = instructionId ? "Runner" : "EventDetail";
     const params =
       instructionId ?
@@ -29,8 +30,9 @@ export function ReminderOpener(): ReactNode {
         tone: "amber",
         title,
         message: t("reminders.duringRun"),
+        event: { ownerId, pictureId },
         accept: { label: t("reminders.openNow"), icon: "start" },
-        decline: t("reminders.finishFirst"),
+        decline: { label: t("reminders.later"), icon: "coming" },
       });
       // The tap has used the reminder up.
       if (!wantsToSwitch) return snooze();

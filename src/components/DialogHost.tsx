@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space } from "@/constants/theme";
 import { useDialog, type Confirmation } from "@/context/overlays";
+import { PinnedOwner } from "@/context/owner";
 import { useIsLandscape } from "@/hooks/layout";
 import { useSpokenText } from "@/hooks/speech";
 import { useSteadyPress } from "@/hooks/steady-press";
@@ -11,7 +12,10 @@ import { asSentences } from "@/utils/words";
 import { usePalette } from "@/utils/use-palette";
 import { Emblem } from "./Badge";
 import { Button } from "./Button";
+import { Column, Inline } from "./Layout";
+import { ListenButton } from "./ListenButton";
 import { Overlay } from "./Overlay";
+import { Thumbnail } from "./pictures/Picture";
 import { Heading, Text } from "./Text";
 
 type Props = Confirmation & { answer: (accepted: boolean) => void };
@@ -21,6 +25,7 @@ function Dialog({
   tone,
   title,
   message,
+  event,
   accept,
   decline,
   answer,
@@ -29,7 +34,11 @@ function Dialog({
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const { shield } = useSteadyPress();
-  useSpokenText(asSentences(title, message));
+  const spoken = asSentences(title, message);
+  useSpokenText(spoken);
+  const isLandscape = useIsLandscape();
+  const side = isLandscape ? 48 : 72;
+  const Buttons = isLandscape ? Inline : Column;
   return (
     <Overlay topmost label={title} onClose={() => answer(false)}>
       <ScrollView
@@ -44,25 +53,45 @@ function Dialog({
             shield,
           ]}
         >
-          <Emblem icon={icon} tone={tone} size={useIsLandscape() ? 48 : 72} />
+          <Inline gap="md" style={styles.signs}>
+            {event?.pictureId && (
+              <PinnedOwner key={event.ownerId} ownerId={event.ownerId}>
+                <Thumbnail id={event.pictureId} side={side} />
+              </PinnedOwner>
+            )}
+            <Emblem icon={icon} tone={tone} size={side} />
+            {event && <ListenButton text={spoken} subject={title} />}
+          </Inline>
           <Heading centered>{title}</Heading>
           {message && (
             <Text color="inkSoft" centered>
               {message}
             </Text>
           )}
-          {accept && (
+          <Buttons gap="md" style={isLandscape && styles.wrapping}>
+            {accept && (
+              <Button
+                {...accept}
+                tone={
+                  decline?.isAdvised ? "plain"
+                  : tone === "red" ?
+                    "red"
+                  : "blue"
+                }
+                style={styles.button}
+                onPress={() => answer(true)}
+              />
+            )}
             <Button
-              {...accept}
-              tone={tone === "red" ? "red" : "blue"}
-              onPress={() => answer(true)}
+              label={
+                decline?.label ?? t(accept ? "common.cancel" : "common.ok")
+              }
+              icon={decline?.icon ?? (accept && "close")}
+              tone={decline?.isAdvised ? "blue" : "plain"}
+              style={styles.button}
+              onPress={() => answer(false)}
             />
-          )}
-          <Button
-            label={decline ?? t(accept ? "common.cancel" : "common.ok")}
-            icon={accept && "close"}
-            onPress={() => answer(false)}
-          />
+          </Buttons>
         </View>
       </ScrollView>
     </Overlay>
@@ -89,4 +118,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
+  signs: { justifyContent: "center" },
+  wrapping: { flexWrap: "wrap" },
+  button: { flexGrow: 1 },
 });

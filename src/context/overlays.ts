@@ -1,15 +1,19 @@
 import { create } from "zustand";
 import type { IconName } from "@/constants/icons";
 
+type Choice = { label: string; icon: IconName };
+
 export type Confirmation = {
   icon: IconName;
   tone: "amber" | "green" | "red";
   title: string;
   message?: string;
+  /** The event that it is about, for someone who cannot read. */
+  event?: { ownerId: string; pictureId: string | null };
   /** The button that goes ahead. Without one, the dialog only informs. */
-  accept?: { label: string; icon: IconName };
-  /** The label of the button that changes nothing. */
-  decline?: string;
+  accept?: Choice;
+  /** The button that changes nothing. */
+  decline?: Choice & { isAdvised?: boolean };
 };
 
 export type Toast = { message: string; undo?: () => void };

@@ -16,7 +16,7 @@ export function confirmLeaving(): Promise<boolean> {
     tone: "red",
     title: t("form.leaveQuestion"),
     accept: { label: t("form.leave"), icon: "remove" },
-    decline: t("form.stay"),
+    decline: { label: t("form.stay"), icon: "edit" },
   });
 }
 

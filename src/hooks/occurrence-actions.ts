@@ -34,12 +34,18 @@ export type OccurrenceActions = {
 /** A stray tap must neither silence a later reminder nor undo a run that was finished. */
 function questionBefore(
   item: AgendaItem,
+  ownerId: string,
   done: boolean,
   caution: Caution | null
 ): Confirmation | null {
   const { title } = item.details;
+  const warning = {
+    event: { ownerId, pictureId: item.pictureId },
+    decline: { label: t("caution.stop"), icon: "previous", isAdvised: true },
+  } as const;
   if (done && caution === "early") {
     return {
+      ...warning,
       icon: "coming",
       tone: "amber",
       title: t("caution.early.title"),
@@ -49,6 +55,7 @@ function questionBefore(
   }
   if (!done && item.instruction) {
     return {
+      ...warning,
       icon: "done",
       tone: "green",
       title: t("caution.done.title"),
@@ -77,6 +84,7 @@ export function useOccurrenceActions(): OccurrenceActions {
       async setDone(item, done, show) {
         const question = questionBefore(
           item,
+          ownerId,
           done,
           cautionBefore(item, services.system.now(), tz)
         );

@@ -12,6 +12,7 @@ export type TappedReminder = {
   title: string;
   occurrence: OccurrenceRef;
   instructionId?: string;
+  pictureId: string | null;
   snooze: () => Promise<void>;
 };
 
@@ -43,6 +44,7 @@ export function useReminderTaps(
       title: notice.title,
       occurrence,
       instructionId: found?.item.instruction?.id,
+      pictureId: found?.item.pictureId ?? null,
       snooze,
     });
   });

@@ -36,7 +36,11 @@ function Lost({ edit }: { edit: LostEdit }): ReactNode {
   return (
     <Section title={useCalendarName()}>
       <Text color="inkSoft">{t("problems.lost")}</Text>
-      <RecordVersion label={t("problems.current")} record={edit.current}>
+      <RecordVersion
+        label={t("problems.current")}
+        record={edit.current}
+        rival={edit.lost}
+      >
         <Button
           label={t("problems.keep")}
           icon="done"
@@ -44,7 +48,11 @@ function Lost({ edit }: { edit: LostEdit }): ReactNode {
           onPress={() => settle("current")}
         />
       </RecordVersion>
-      <RecordVersion label={t("problems.mine")} record={edit.lost}>
+      <RecordVersion
+        label={t("problems.mine")}
+        record={edit.lost}
+        rival={edit.current}
+      >
         <Button
           label={t("problems.useMine")}
           icon="undo"

@@ -14,7 +14,6 @@ import { useOwner } from "@/context/owner";
 import { useAccount, usePlanner } from "@/context/planner";
 import { useSessionActions } from "@/context/session";
 import { useAction } from "@/hooks/actions";
-import { confirmDeletion } from "@/hooks/confirmations";
 import { useCheckedForm, useSubmit } from "@/hooks/forms";
 import { calls } from "@/services/api/calls";
 import type { RouteProps } from "../routes";
@@ -30,8 +29,14 @@ export function DeleteAccountScreen({
   const whose = isClient ? "client" : "mine";
 
   async function remove(proof: Proof): Promise<void> {
-    if (!(await confirmDeletion(account.displayName, t("deletion.final"))))
-      return;
+    const isSure = await overlays.confirm({
+      icon: "remove",
+      tone: "red",
+      title: t(`deletion.${whose}.question`, { name: account.displayName }),
+      message: t("deletion.final"),
+      accept: { label: t("common.delete"), icon: "remove" },
+    });
+    if (!isSure) return;
     await call(calls.deleteAccount(account.id, proof));
     if (isClient && navigation.isFocused()) navigation.popToTop();
     await (isClient ? sync() : signOut());

@@ -22,18 +22,22 @@ export function PhonesScreen(): ReactNode {
   const owner = useOwner();
   const formats = useFormats();
   const phones = useServerQuery(calls.phones(owner.id));
-  const signOut = useTap(async (phoneId: string) => {
-    const isSure = await overlays.confirm({
-      icon: "signOut",
-      tone: "red",
-      title: t("phones.signOutQuestion"),
-      message: t("phones.signOutEffect"),
-      accept: { label: t("settings.signOut"), icon: "signOut" },
-    });
-    if (!isSure) return;
-    await call(calls.signOutPhone(owner.id, phoneId));
-    await Promise.all([phones.refetch(), sync()]);
-  });
+  const signOut = useTap(
+    async ({ id, name }: { id: string; name: string | null }) => {
+      const isSure = await overlays.confirm({
+        icon: "signOut",
+        tone: "red",
+        title: t("phones.signOutQuestion", {
+          name: name || t("phones.unnamed"),
+        }),
+        message: t("phones.signOutEffect"),
+        accept: { label: t("settings.signOut"), icon: "signOut" },
+      });
+      if (!isSure) return;
+      await call(calls.signOutPhone(owner.id, id));
+      await Promise.all([phones.refetch(), sync()]);
+    }
+  );
   return (
     <Screen
       title={t(owner.isClient ? "phones.titleOf" : "phones.title", {
@@ -66,10 +70,10 @@ export function PhonesScreen(): ReactNode {
                         })}
                       </Text>
                       <Button
-                        label={t("phones.signOut")}
+                        label={t("settings.signOut")}
                         icon="signOut"
                         tone="danger"
-                        onPress={() => signOut(id)}
+                        onPress={() => signOut({ id, name })}
                       />
                     </>
                   }

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, IconButton } from "@/components/Button";
+import { Button } from "@/components/Button";
 import { SwitchRow } from "@/components/form/SwitchRow";
 import { Column } from "@/components/Layout";
 import { Page } from "@/components/Page";
@@ -54,15 +54,16 @@ function Supporters(): ReactNode {
           icon="person"
           title={supporter.displayName}
           detail={t("links.supporterHint")}
-          accessory={
-            <IconButton
-              label={t("links.endWith", { name: supporter.displayName })}
-              icon="unlink"
-              color="redInk"
-              onPress={() => endLink.run(supporter)}
-            />
-          }
-        />
+        >
+          <Button
+            small
+            label={t("links.end")}
+            aria-label={t("links.endWith", { name: supporter.displayName })}
+            icon="unlink"
+            tone="danger"
+            onPress={() => endLink.run(supporter)}
+          />
+        </Row>
       ))}
       <CodeRow account={account} use="supporter" />
     </Section>

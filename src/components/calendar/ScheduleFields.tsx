@@ -73,7 +73,7 @@ export function ScheduleFields({
   } = useController({ control, name: "weekdays" });
   return (
     <>
-      <WhenFields control={control} />
+      <WhenFields control={control} repeats={repeat !== "none"} />
       {repeat === "none" && date === today && hasPassed && (
         <Banner
           icon="remindersOff"

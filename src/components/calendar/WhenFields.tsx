@@ -7,7 +7,8 @@ import { Inline } from "../Layout";
 
 export function WhenFields<T extends { date: string; time: string }>({
   control,
-}: Pick<Bound<T>, "control">): ReactNode {
+  repeats,
+}: Pick<Bound<T>, "control"> & { repeats?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <Inline gap="md" wrap>
@@ -17,7 +18,9 @@ export function WhenFields<T extends { date: string; time: string }>({
           control={control}
           name={part as FieldPath<T>}
           mode={part}
-          label={t(`eventEditor.${part}`)}
+          label={t(
+            `eventEditor.${repeats && part === "date" ? "startDate" : part}`
+          )}
         />
       ))}
     </Inline>

@@ -75,8 +75,7 @@ export const accounts = {
     empty: "No phone is signed in.",
     unnamed: "A phone",
     lastSeen: "Last in touch: {{when}}",
-    signOut: "Sign this phone out",
-    signOutQuestion: "Sign this phone out?",
+    signOutQuestion: "Sign out “{{name}}”?",
     signOutEffect:
       "When it next has internet, its reminders stop and its calendar is removed, with any changes it has not sent.",
   },
@@ -90,13 +89,15 @@ export const accounts = {
     clientsStay: "Your clients keep their calendars.",
     mine: {
       title: "Delete my account",
+      question: "Delete your account?",
       effect:
-        "Your events, instructions, pictures and answers are deleted for good, on every phone.",
+        "Your events, instructions, pictures and answers will be deleted forever, on every phone.",
     },
     client: {
       title: "Delete this client",
+      question: "Delete {{name}}’s account?",
       effect:
-        "{{name}}’s events, instructions, pictures and answers are deleted for good, and their reminders stop.",
+        "{{name}}’s events, instructions, pictures and answers will be deleted forever, and their reminders will stop.",
     },
   },
   credits: {

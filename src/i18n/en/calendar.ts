@@ -9,7 +9,7 @@ export const calendar = {
     firstPull_one: "Getting your calendar… {{count}} item so far.",
     firstPull_other: "Getting your calendar… {{count}} items so far.",
     nowCard: "Now or next",
-    stillTime: "There is still time",
+    stillTime: "You can still do it",
   },
   status: {
     coming: "Coming",
@@ -45,7 +45,7 @@ export const calendar = {
     moveDay: "Move this day",
     move: "Move",
     moveToPast: "That time has passed. Choose a later one.",
-    moveDayHint: "Only this day moves. The other days stay as they are.",
+    moveDayHint: "This event moves once. Its other days stay as they are.",
     deleteSingle: "Its reminder will not ring.",
     deleteSeries:
       "It is removed from today and all later days. Past days stay.",
@@ -59,6 +59,7 @@ export const calendar = {
     repeat: "Repeat",
     weekdays: "On these days",
     hasEnd: "Has a last day",
+    startDate: "First day",
     endDate: "Last day",
     reminder: "Reminder",
     duration: "Minutes it takes (optional)",
@@ -105,7 +106,7 @@ export const calendar = {
     duringRun:
       "You are in the middle of other steps. If you finish them first, you will be reminded again in 5 minutes.",
     openNow: "Open it now",
-    finishFirst: "Finish this first",
+    later: "Remind me later",
   },
   simpleView: {
     title: "Simple view",
@@ -128,7 +129,7 @@ export const calendar = {
       "Someone else changed the same thing. Your version is kept for you to look at.",
     notice_one: "One of your changes was not used.",
     notice_other: "{{count}} of your changes were not used.",
-    lost: "This was changed in two places. Choose the one to keep.",
+    lost: "This was changed in two places. The differences are marked. Choose the one to keep.",
     refused:
       "This change is only on this phone, because it was not accepted: {{reason}}",
     pictures: {
@@ -147,6 +148,7 @@ export const calendar = {
     useMine: "Use mine",
     forget: "Forget my change",
     deleted: "Deleted",
+    steps: "Steps: {{title}}",
     otherRecord: "A note of what was done or answered.",
   },
 };

@@ -136,7 +136,7 @@ test("a client without e-mail gets a phone and a second support person by code",
     expect(await storedKeys()).toContain(tom.id);
     await tap(page, "Signed-in phones");
     await expect(heading(page, "Tomás’s phones")).toBeVisible();
-    await tap(page, "Sign this phone out");
+    await tap(page, "Sign out");
     await answer(page, "Sign out");
     await expect(text(page, "No phone is signed in.")).toBeVisible();
 

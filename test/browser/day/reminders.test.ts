@@ -63,7 +63,7 @@ test("a reminder never takes over a run, and comes back if it is put off", async
 
   await page.clock.setFixedTime(instantAt("09:10"));
   await openReminder(phone);
-  await answer(page, "Finish this first");
+  await answer(page, "Remind me later");
   await expect(text(page, "Boil")).toBeVisible();
   await expectReminders(phone, [instantAt("09:15")]);
 

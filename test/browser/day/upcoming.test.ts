@@ -14,8 +14,12 @@ import {
 } from "../support/screen";
 import { at, instantAt } from "../support/time";
 
-async function swipeAway(page, item) {
-  await item.tap({ trial: true });
+async function swipe(
+  page,
+  item,
+  [from, ...path] = [280, 240, 200, 160, 120, 80]
+) {
+  await item.scrollIntoViewIfNeeded();
   const { y, height } = await item.boundingBox();
   const screen = await page.context().newCDPSession(page);
   const touch = (type: string, ...xs: number[]) =>
@@ -23,9 +27,14 @@ async function swipeAway(page, item) {
       type,
       touchPoints: xs.map((x) => ({ x, y: y + height / 2 })),
     });
-  await touch("touchStart", 280);
-  for (const x of [240, 200, 160, 120, 80]) await touch("touchMove", x);
+  await touch("touchStart", from);
+  for (const x of path) await touch("touchMove", x);
   await touch("touchEnd");
+}
+
+async function swipeAway(page, item) {
+  await item.tap({ trial: true });
+  await swipe(page, item);
   await tap(page, "Delete");
 }
 
@@ -185,6 +194,31 @@ test("deleting asks first, by button or swipe, and can be undone", async ({
   await expect(button(page, "Done")).toBeVisible();
   await tap(page, "Undo");
   await expect(walk).toContainText("1 step");
+});
+
+test("a swiped row closes by a tap or a swipe back, and opens nothing", async ({
+  server,
+  openPhone,
+}) => {
+  const alex = await server.addAccount();
+  await addPlan(server, alex, { title: "Lunch", startAt: at("12:00") });
+  const { page } = await openPhone(alex, { hasTouch: true });
+  const lunch = row(page, "Lunch");
+  const panel = button(page, "Delete");
+  await lunch.tap({ trial: true });
+  const resting = (await lunch.boundingBox())!;
+
+  for (const close of [
+    () => page.touchscreen.tap(120, resting.y + 40),
+    () => swipe(page, lunch, [100, 140, 180, 220, 260]),
+  ]) {
+    await swipe(page, lunch);
+    await panel.tap({ trial: true });
+    await close();
+    await expect(panel).toBeHidden();
+    await expect.poll(() => lunch.boundingBox()).toEqual(resting);
+    await expect(heading(page, "Upcoming")).toBeVisible();
+  }
 });
 
 test("whoever loses an edit is told, and keeps either version", async ({
