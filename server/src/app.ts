@@ -1,5 +1,6 @@
 import { fastifyCors } from "@fastify/cors";
 import { fastifyHelmet } from "@fastify/helmet";
+import { MINUTE } from "@picture-steps/core/days";
 import { fastify, LogController } from "fastify";
 import {
   serializerCompiler,
@@ -50,6 +51,8 @@ export async function buildServer(options: ServerOptions): Promise<App> {
     logger: options.logger && privateLogger(options.logger),
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustProxy,
+    // Fastify would wait for the rest of a stalled upload for ever.
+    requestTimeout: 5 * MINUTE,
     frameworkErrors: replyWithError,
   }).withTypeProvider<ZodTypeProvider>();
 
