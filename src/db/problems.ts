@@ -17,7 +17,7 @@ import { dayIn, startOfDay } from "@picture-steps/core/zones";
 import { and, eq, isNotNull } from "drizzle-orm";
 import { readPeople } from "./accounts";
 import type { Db } from "./database";
-import { removeMeta } from "./meta";
+import { writeMeta } from "./meta";
 import { findRecord, putRecord, recordTables, type Editor } from "./records";
 import { conflicts, outbox } from "./schema";
 
@@ -113,6 +113,6 @@ export async function settleRefusedEdit(
     await editor.db.update(table).set({ rev: edit.baseRev }).where(isRefused);
   else await editor.db.delete(table).where(isRefused);
   // A pull from the start brings back the server's version, if it has one.
-  await removeMeta(editor.db, "cursorKey");
+  await writeMeta(editor.db, "forgottenRev", edit.rev);
   editor.written.add(edit.type);
 }

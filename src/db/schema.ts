@@ -222,7 +222,12 @@ export const drafts = sqliteTable(
 
 export const meta = sqliteTable("meta", {
   key: text("key", {
-    enum: ["cursorKey", "communityCursor", "communityCheckedAt"],
+    enum: [
+      "cursorKey",
+      "communityCursor",
+      "communityCheckedAt",
+      "forgottenRev",
+    ],
   }).primaryKey(),
   value: text("value").notNull(),
 });

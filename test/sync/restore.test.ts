@@ -3,9 +3,9 @@ import { MINUTE } from "@picture-steps/core/days";
 import { markRestored } from "@picture-steps/server/sync/restore";
 import { recordSql } from "@picture-steps/server/sync/record-sql";
 import { expect, onTestFinished } from "vitest";
-import { settleLostEdit } from "@/db/problems";
+import { settleLostEdit, settleRefusedEdit } from "@/db/problems";
 import { onServer, sync, test } from "./support/household";
-import { losingReplies, offline, online } from "./support/network";
+import { losingReplies, offline, online, strict } from "./support/network";
 
 const tables = [
   "counters",
@@ -95,6 +95,32 @@ test("a support person's copy is enough, through lost replies and restarts", asy
   const newPhone = await openPhone(user);
   expect(await newPhone.titles()).toEqual(["Swim"]);
   expect(await newPhone.shows(user, pictureId)).toBe("red");
+});
+
+test("forgetting a refused edit does not hide a restore", async ({
+  server,
+  user,
+  phone,
+  openPhone,
+}) => {
+  const event = await phone.addEvent(user);
+  await phone.sync();
+  const restore = await backUp(server);
+  phone.network = strict;
+  await phone.change(event, { title: "refused" });
+  await phone.addEvent(user, { title: "Lunch" });
+  await phone.sync();
+  phone.network = offline;
+  const [edit] = (await phone.problems()).refused;
+  await phone.save((editor) => settleRefusedEdit(editor, edit, "forget"));
+  await phone.sync();
+
+  await restore();
+  phone.network = online;
+  await phone.sync();
+  for (const device of [phone, await openPhone(user)]) {
+    expect(await device.titles()).toEqual(["Lunch", "Swim"]);
+  }
 });
 
 test("a question that was settled after the backup is not asked again", async ({
