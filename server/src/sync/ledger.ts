@@ -1,7 +1,6 @@
 // The part of the database that one request's changes touch, held in memory while they are judged.
 import { limits } from "@picture-steps/core/limits";
 import type { RecordType } from "@picture-steps/core/records";
-import { groupBy } from "es-toolkit";
 import type { Transaction } from "../db/connection";
 import { copyInto, copyLine } from "../db/copy";
 import type { CheckedChange } from "./check-changes";
@@ -54,19 +53,19 @@ async function lookUp<Row>(
   columns: (type: RecordType) => string
 ): Promise<[RecordRef, Row][]> {
   const found: [RecordRef, Row][] = [];
-  for (const [type, ofType] of byType(refs)) {
-    const byOwner = groupBy(ofType, ({ record }) => record.ownerId);
-    for (const [ownerId, group] of Object.entries(byOwner)) {
-      const { rows } = await tx.$client.query<Row & { index: number }>(
-        `select sent.place::integer - 1 as index, ${columns(type)}
-         from unnest(string_to_array($1, ',')) with ordinality as sent(id, place),
-         -- The limit keeps this a probe of the key, whatever the planner believes of the table's size.
-         lateral (select * from ${recordSql[type].table}
-                  where id = sent.id::uuid and owner_id = $2 limit 1) stored`,
-        [group.map(({ record }) => record.id).join(), ownerId]
-      );
-      for (const row of rows) found.push([group[row.index], row]);
-    }
+  for (const [type, group] of byType(refs)) {
+    const { rows } = await tx.$client.query<Row & { index: number }>(
+      `select sent.place::integer - 1 as index, ${columns(type)}
+       from unnest(string_to_array($1, ','), string_to_array($2, ',')) with ordinality as sent(id, owner, place),
+       -- The limit keeps this a probe of the key, whatever the planner believes of the table's size.
+       lateral (select * from ${recordSql[type].table}
+                where id = sent.id::uuid and owner_id = sent.owner::uuid limit 1) stored`,
+      [
+        group.map(({ record }) => record.id).join(),
+        group.map(({ record }) => record.ownerId).join(),
+      ]
+    );
+    for (const row of rows) found.push([group[row.index], row]);
   }
   return found;
 }
