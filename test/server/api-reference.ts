@@ -87,7 +87,7 @@ export function apiReference(routes: Route[]) {
       ])
     ),
     "## Errors",
-    "An error's body is `{code, message}`. After `not_signed_in` a phone keeps its data. After `phone_signed_out`, which follows a sign-out from elsewhere or the account's deletion, it removes it.",
+    "An error's body is `{code, message}`. After `not_signed_in` a phone keeps its data. After `phone_signed_out`, which follows a sign-out from elsewhere or the account's deletion, it removes it. A request that has not arrived whole after five minutes gets a 408 without a `code`.",
     table(
       ["Status", "Codes"],
       Object.entries(byStatus).map(([status, codes]) => [
