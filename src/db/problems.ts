@@ -17,9 +17,9 @@ import { dayIn, startOfDay } from "@picture-steps/core/zones";
 import { and, eq, isNotNull } from "drizzle-orm";
 import { readPeople } from "./accounts";
 import type { Db } from "./database";
-import { writeMeta } from "./meta";
 import { findRecord, putRecord, recordTables, type Editor } from "./records";
 import { conflicts, outbox } from "./schema";
+import { writeSecondPull } from "./second-pull";
 
 export type LostEdit = Conflict & {
   current: RecordOf<Conflict["recordType"]> | null;
@@ -113,6 +113,6 @@ export async function settleRefusedEdit(
     await editor.db.update(table).set({ rev: edit.baseRev }).where(isRefused);
   else await editor.db.delete(table).where(isRefused);
   // A pull from the start brings back the server's version, if it has one.
-  await writeMeta(editor.db, "forgottenRev", edit.rev);
+  await writeSecondPull(editor.db, { forgottenRev: edit.rev, since: null });
   editor.written.add(edit.type);
 }

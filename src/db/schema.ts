@@ -222,12 +222,7 @@ export const drafts = sqliteTable(
 
 export const meta = sqliteTable("meta", {
   key: text("key", {
-    enum: [
-      "cursorKey",
-      "communityCursor",
-      "communityCheckedAt",
-      "forgottenRev",
-    ],
+    enum: ["cursorKey", "communityCursor", "communityCheckedAt", "secondPull"],
   }).primaryKey(),
   value: text("value").notNull(),
 });

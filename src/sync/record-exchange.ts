@@ -1,10 +1,10 @@
 import type { SyncReply } from "@picture-steps/core/api/sync";
 import { isEqual, uniq } from "es-toolkit";
 import type { Db } from "@/db/database";
-import { readMeta, removeMeta } from "@/db/meta";
 import { nextBatch, queueResends, settleResults } from "@/db/outbox";
 import { storeReceived } from "@/db/received";
 import { subjectOf } from "@/db/records";
+import { advanceSecondPull, readSecondPull } from "@/db/second-pull";
 import { calls } from "@/services/api/calls";
 import { readCursor, writeCursor } from "./cursor";
 import {
@@ -87,27 +87,21 @@ export function createRecordExchange(
     }
   }
 
-  /** Replaces a forgotten edit. The kept cursor stays as it is, since only that can tell of a restore. */
-  async function pullAgainIfAsked(): Promise<void> {
-    const asked = await database.read((db) => readMeta(db, "forgottenRev"));
-    if (!asked) return;
-    let reply: SyncReply | undefined;
-    do {
-      reply = await call(
-        calls.sync({ since: reply?.cursor ?? null, changes: [] })
-      );
-      await store(reply);
-    } while (reply.more);
-    await database.write(async (db) => {
-      if ((await readMeta(db, "forgottenRev")) === asked)
-        await removeMeta(db, "forgottenRev");
-    });
+  /** Answers whether there was a page to take. */
+  async function takePageAgain(): Promise<boolean> {
+    const pull = await database.read(readSecondPull);
+    if (!pull) return false;
+    const reply = await call(calls.sync({ since: pull.since, changes: [] }));
+    await store(reply);
+    await database.write((db) => advanceSecondPull(db, pull, reply));
+    return true;
   }
 
   return async () => {
     await sendAccountChanges(workspace);
-    const { accountUpdatedAt } = await exchangeUntilLevel();
-    await pullAgainIfAsked();
-    await refreshPeople(workspace, accountUpdatedAt);
+    do {
+      const { accountUpdatedAt } = await exchangeUntilLevel();
+      await refreshPeople(workspace, accountUpdatedAt);
+    } while (await takePageAgain());
   };
 }
