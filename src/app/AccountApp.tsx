@@ -7,7 +7,7 @@ import { PlannerContext } from "@/context/planner";
 import { listEditorDrafts } from "@/db/drafts";
 import { useSnapshot } from "@/hooks/local-query";
 import { useLostEditToast } from "@/hooks/problems";
-import { useUpkeep } from "@/hooks/upkeep";
+import { useFirstSignIn, useUpkeep } from "@/hooks/upkeep";
 import type { Planner } from "@/sync/planner";
 import { AccountStack, Navigation } from "./Navigator";
 import { ReminderOpener } from "./ReminderOpener";
@@ -60,6 +60,7 @@ function AccountNavigator(): ReactNode {
 }
 
 export function AccountApp({ planner }: { planner: Planner }): ReactNode {
+  useFirstSignIn(planner);
   return (
     <PlannerContext value={planner}>
       <AccountNavigator />

@@ -8,19 +8,26 @@ import { prepareNotifier } from "@/sync/reminders";
 import { useIsInForeground } from "./foreground";
 import { refreshQueries } from "./keys";
 
-/** Asked once, on a phone's first sign-in. Later, the banner and Settings offer it again. */
+/** Later, the banner and Settings offer them again. */
 async function askForPermissions({
   services,
-  state,
   reminders,
   sync,
 }: Planner): Promise<void> {
-  if (state.getState().firstPull === null) return;
   await prepareNotifier(services.notifier);
   await services.notifier.ask();
   await services.gallery.ask();
   await reminders.rescheduleWindow();
   await sync();
+}
+
+/** On a phone's first sign-in, fetches the calendar while the screens are drawn and the person is asked. */
+export function useFirstSignIn(planner: Planner): void {
+  useEffect(() => {
+    if (planner.state.getState().firstPull === null) return;
+    void planner.sync();
+    askForPermissions(planner).catch(noop);
+  }, [planner]);
 }
 
 /** Keeps the screens, the reminders and the server current while an account is open. */
@@ -35,7 +42,6 @@ export function useUpkeep(): void {
   );
 
   useEffect(() => {
-    askForPermissions(planner).catch(noop);
     planner.services.background.start().catch(noop);
   }, [planner]);
 
