@@ -83,7 +83,7 @@ export function SwipeToDelete({ id, onDelete, children }: Props): ReactNode {
     [id, isRevealed, offset]
   );
   const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get() }],
+    transform: [{ translateX: isRevealed ? offset.get() : 0 }],
   }));
   const close = (): void => setRevealedId(null);
   return (
