@@ -3,6 +3,7 @@ import { firstZoneOf } from "@picture-steps/core/occurrences";
 import type {
   CalendarEvent,
   Instruction,
+  Question,
   RecordOf,
 } from "@picture-steps/core/records";
 import { detailsInZone, hasEnded } from "@picture-steps/core/series";
@@ -36,6 +37,19 @@ function instructionLines({ title, pictureId, steps }: Instruction): Line[] {
         durationSec && durationWords(durationSec * SECOND),
       ]).join(" · "),
       pictureId,
+    })),
+  ];
+}
+
+function questionLines(
+  { type, prompt, options, optionPictureIds }: Question,
+  index: number
+): Line[] {
+  return [
+    { text: `${index + 1}. ${prompt} · ${t(`surveyBuilder.${type}`)}` },
+    ...options.map((option, place) => ({
+      text: `${index + 1}.${place + 1} ${option}`,
+      pictureId: optionPictureIds?.[place] ?? null,
     })),
   ];
 }
@@ -89,9 +103,7 @@ export function useRecordLines(): (record: AnyRecord) => Line[] {
     if ("startAt" in record) return eventLines(record);
     if ("steps" in record) return instructionLines(record);
     if (!("questions" in record)) return asLines(t("problems.otherRecord"));
-    return record.questions.map(({ prompt, options }) => ({
-      text: [prompt, ...options].join(" · "),
-    }));
+    return record.questions.flatMap(questionLines);
   }
 
   return (record) => [

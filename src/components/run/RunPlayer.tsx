@@ -16,7 +16,6 @@ import { Inline } from "../Layout";
 import { ListenButton } from "../ListenButton";
 import { Picture } from "../pictures/Picture";
 import { Stage } from "../Stage";
-import { Text } from "../Text";
 import { AnswerInput } from "./AnswerInput";
 import { Position } from "./Position";
 import { RunDone, SurveySent } from "./RunDone";

@@ -260,6 +260,9 @@ test("whoever loses an edit is told, and keeps either version", async ({
   await tap(page, /2 of your changes were not used/);
   const version = (time: string) =>
     page.getByRole("group").filter({ hasText: time });
+  const lineOf = (words) => text(version("12:45"), words).locator("..");
+  await expect(lineOf(/12:45/)).toHaveCSS("border-left-width", "4px");
+  await expect(lineOf("Lunch")).toHaveCSS("border-left-width", "0px");
   await tap(version("12:45"), "Keep this one");
   await expect(version("12:45")).toBeHidden();
   await tap(version("15:15"), "Use mine");
