@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useOpenCalendar } from "@/context/owner";
 import type { ClientState } from "@/hooks/client-state";
@@ -9,7 +9,7 @@ import { IconButton } from "../Button";
 import { Row } from "../Row";
 import { Avatar } from "./Avatar";
 
-export function ClientRow({
+function ClientCard({
   client: { id, displayName: name },
   daySoFar,
   notes,
@@ -39,3 +39,5 @@ export function ClientRow({
     </Row>
   );
 }
+
+export const ClientRow = memo(ClientCard);
