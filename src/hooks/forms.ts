@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import {
   useForm,
   type DefaultValues,
@@ -47,7 +47,17 @@ export function useCheckedForm<T extends FieldValues>(
  * One field's change can mend another's fault, as Once does for a missing weekday.
  */
 export function useRecheck<T extends FieldValues>(form: Form<T>): boolean {
-  const hasErrors = Object.keys(form.formState.errors).length > 0;
+  // Reading `formState.errors` would draw the whole form again at every save.
+  const [hasErrors, setHasErrors] = useState(false);
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { errors: true },
+        callback: ({ errors = {} }) =>
+          setHasErrors(Object.keys(errors).length > 0),
+      }),
+    [form]
+  );
   useEffect(() => {
     if (!hasErrors) return;
     const callback = (): void => void form.trigger();

@@ -2,7 +2,7 @@ import { addDays, type DayRange } from "@picture-steps/core/days";
 import { upcomingDays } from "@picture-steps/core/planning-window";
 import { dueOrNext } from "@picture-steps/core/status";
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, type ReactNode } from "react";
+import { memo, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AddButton } from "@/components/AddButton";
@@ -72,7 +72,7 @@ function WeekOnPaper({ week }: { week: DayRange }): ReactNode {
   );
 }
 
-function Agenda({
+const Agenda = memo(function Agenda({
   all,
   week,
 }: {
@@ -121,7 +121,7 @@ function Agenda({
       </View>
     </View>
   );
-}
+});
 
 export function UpcomingScreen(): ReactNode {
   const { t } = useTranslation();
@@ -129,7 +129,11 @@ export function UpcomingScreen(): ReactNode {
   const { system } = useServices();
   const ownerId = useOwner().id;
   const { futureDaysLimit, simpleView } = useAccount();
-  const week = upcomingDays(useToday(), futureDaysLimit);
+  const today = useToday();
+  const week = useMemo(
+    () => upcomingDays(today, futureDaysLimit),
+    [today, futureDaysLimit]
+  );
   // From yesterday, because a late event may still be due after midnight.
   const days = { ...week, from: addDays(week.from, -1) };
   // Whoever comes back from a run must not see or hear, even briefly, that it is still due.
