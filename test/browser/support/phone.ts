@@ -78,6 +78,10 @@ export async function startPhone(
   });
   const problems = collectProblems(context);
   const output = await collectOutput(context);
+  // A finger stays with what it touched. A mouse would lose a control that moves before it is released.
+  await context.addInitScript(
+    `addEventListener("pointerdown", ({ target, pointerId }) => target.setPointerCapture(pointerId), true)`
+  );
   if (now !== null) await context.clock.install({ time: now });
   const page = await context.newPage();
   await page.goto(server.url);
