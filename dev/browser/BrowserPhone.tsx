@@ -34,6 +34,26 @@ function useTurn(): Turn {
   return turn;
 }
 
+/** A mouse that swipes a row would click it too, which a finger never does. */
+function useSwipesWithoutClicks(): void {
+  useEffect(() => {
+    const unmounted = new AbortController();
+    const options = { capture: true, signal: unmounted.signal };
+    let startX = 0;
+    addEventListener("pointerdown", ({ x }) => (startX = x), options);
+    addEventListener(
+      "click",
+      (click) => {
+        const isByPointer = click.detail > 0;
+        if (isByPointer && Math.abs(click.x - startX) > space.xl)
+          click.stopPropagation();
+      },
+      options
+    );
+    return () => unmounted.abort();
+  }, []);
+}
+
 /** Draws around the app what a phone's system would. */
 export function BrowserPhone({
   children,
@@ -42,6 +62,7 @@ export function BrowserPhone({
 }): ReactNode {
   const { page, ink, inkSoft } = usePalette();
   const turn = useTurn();
+  useSwipesWithoutClicks();
   return (
     <View style={[styles.fill, { backgroundColor: page }]}>
       {turn === "waiting" && (
