@@ -8,7 +8,7 @@ import {
 } from "react";
 
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   clamp,
@@ -100,10 +100,11 @@ export function SwipeToDelete({ id, onDelete, children }: Props): ReactNode {
         <Animated.View style={slide}>
           {children}
           {isRevealed && (
-            <View
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
               style={StyleSheet.absoluteFill}
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={close}
+              onPress={close}
             />
           )}
         </Animated.View>

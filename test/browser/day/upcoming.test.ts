@@ -209,7 +209,7 @@ test("a swiped row closes by a tap or a swipe back, and opens nothing", async ({
   const resting = (await lunch.boundingBox())!;
 
   for (const close of [
-    () => page.touchscreen.tap(120, resting.y + 40),
+    () => page.mouse.click(120, resting.y + 40),
     () => swipe(page, lunch, [100, 140, 180, 220, 260]),
   ]) {
     await swipe(page, lunch);
@@ -219,6 +219,14 @@ test("a swiped row closes by a tap or a swipe back, and opens nothing", async ({
     await expect.poll(() => lunch.boundingBox()).toEqual(resting);
     await expect(heading(page, "Upcoming")).toBeVisible();
   }
+
+  await page.mouse.move(280, resting.y + 40);
+  await page.mouse.down();
+  await page.mouse.move(80, resting.y + 40, { steps: 5 });
+  await page.mouse.up();
+  await tap(page, "Delete");
+  await answer(page, "Cancel");
+  await expect(heading(page, "Upcoming")).toBeVisible();
 });
 
 test("whoever loses an edit is told, and keeps either version", async ({
