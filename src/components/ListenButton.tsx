@@ -1,11 +1,12 @@
 import { noop } from "es-toolkit";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { radius, size, space } from "@/constants/theme";
 import { useServices } from "@/context/services";
 import { usePalette } from "@/utils/use-palette";
 import { Button, IconButton } from "./Button";
+import { Column, Inline } from "./Layout";
 
 type Props = {
   text: string;
@@ -33,6 +34,19 @@ export function ListenButton({ text, subject }: Props): ReactNode {
         style={styles.pill}
         onPress={speak}
       />;
+}
+
+/** A main button with the loudspeaker before it. */
+export function BesideListen({
+  children,
+  ...listen
+}: PropsWithChildren<Required<Props>>): ReactNode {
+  return (
+    <Inline gap="md">
+      <ListenButton {...listen} />
+      <Column fill>{children}</Column>
+    </Inline>
+  );
 }
 
 const styles = StyleSheet.create({

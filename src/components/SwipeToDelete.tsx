@@ -6,7 +6,6 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from "react";
-
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";

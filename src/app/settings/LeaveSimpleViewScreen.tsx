@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Emblem } from "@/components/Badge";
-import { Button } from "@/components/Button";
+import { GoBackButton } from "@/components/GoBackButton";
 import { Submit } from "@/components/form/Submit";
 import { TextField } from "@/components/form/TextField";
 import { OwnerScreen } from "@/components/OwnerScreen";
@@ -51,13 +51,7 @@ export function LeaveSimpleViewScreen({
           onSubmitEditing={() => submit.run()}
         />
         <Submit action={submit} label={t("simpleView.leave")} tone="plain" />
-        <Button
-          large
-          label={t("caution.stop")}
-          icon="previous"
-          tone="blue"
-          onPress={navigation.goBack}
-        />
+        <GoBackButton onPress={navigation.goBack} />
       </Page>
     </OwnerScreen>
   );

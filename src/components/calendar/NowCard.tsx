@@ -14,8 +14,7 @@ import { t } from "@/i18n/i18n";
 import { asSentences, durationWords } from "@/utils/words";
 import { Card } from "../Card";
 import { FillBar } from "../FillBar";
-import { Column, Inline } from "../Layout";
-import { ListenButton } from "../ListenButton";
+import { BesideListen } from "../ListenButton";
 import { BesidePicture } from "../pictures/BesidePicture";
 import { Picture, Thumbnail } from "../pictures/Picture";
 import { Text } from "../Text";
@@ -107,12 +106,9 @@ export function NowCard({ item }: Props): ReactNode {
         color={status === "coming" ? "blue" : "amber"}
         height={isLandscape ? 12 : 20}
       />
-      <Inline gap="md">
-        <ListenButton text={spoken} subject={details.title} />
-        <Column fill>
-          <MainAction item={item} />
-        </Column>
-      </Inline>
+      <BesideListen text={spoken} subject={details.title}>
+        <MainAction item={item} />
+      </BesideListen>
     </Card>
   );
 }

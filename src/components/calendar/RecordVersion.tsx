@@ -31,11 +31,7 @@ function VersionLine({
       }
     >
       {pictureId && <Thumbnail id={pictureId} side={size.target} />}
-      <Text
-        variant={isTitle ? "title" : "detail"}
-
-        style={styles.words}
-      >
+      <Text variant={isTitle ? "title" : "detail"} style={styles.words}>
         {text}
       </Text>
     </Inline>

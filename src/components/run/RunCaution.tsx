@@ -14,8 +14,9 @@ import { Emblem } from "../Badge";
 import { Button } from "../Button";
 import { statusTones } from "../calendar/StatusBadge";
 import { StatusMark } from "../calendar/StatusMark";
+import { GoBackButton } from "../GoBackButton";
 import { Column, Inline } from "../Layout";
-import { ListenButton } from "../ListenButton";
+import { BesideListen } from "../ListenButton";
 import { Thumbnail } from "../pictures/Picture";
 import { Stage } from "../Stage";
 import { Heading, Text } from "../Text";
@@ -60,17 +61,9 @@ export function RunCaution({ item, caution, onGoOn }: Props): ReactNode {
             icon="start"
             onPress={steady(onGoOn)}
           />
-          <Inline gap="md">
-            <ListenButton text={spoken} subject={title} />
-            <Button
-              large
-              style={styles.stop}
-              label={t("caution.stop")}
-              icon="previous"
-              tone="blue"
-              onPress={steady(navigation.goBack)}
-            />
-          </Inline>
+          <BesideListen text={spoken} subject={title}>
+            <GoBackButton onPress={steady(navigation.goBack)} />
+          </BesideListen>
         </Column>
       }
     >
@@ -84,7 +77,4 @@ export function RunCaution({ item, caution, onGoOn }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  stop: { flex: 1 },
-  signs: { justifyContent: "center" },
-});
+const styles = StyleSheet.create({ signs: { justifyContent: "center" } });

@@ -21,8 +21,8 @@ import { Button } from "../Button";
 import { StatusBadge } from "../calendar/StatusBadge";
 import { StatusMark } from "../calendar/StatusMark";
 import { Icon } from "../Icon";
-import { Column, Inline } from "../Layout";
-import { ListenButton } from "../ListenButton";
+import { Column } from "../Layout";
+import { BesideListen } from "../ListenButton";
 import { Page } from "../Page";
 import { Thumbnail } from "../pictures/Picture";
 import { Row } from "../Row";
@@ -122,17 +122,15 @@ export function RunDone({
       style={shield}
       lead={<Reward pictureId={pictureId} message={message} />}
       footer={
-        <Inline gap="md">
-          <ListenButton text={spoken ?? message} subject={t("run.done")} />
+        <BesideListen text={spoken ?? message} subject={t("run.done")}>
           <Button
             large
-            style={styles.home}
             label={t("run.home")}
             icon="upcoming"
             tone="blue"
             onPress={steady(goHome)}
           />
-        </Inline>
+        </BesideListen>
       }
     >
       {next && (
@@ -161,7 +159,6 @@ export function RunDone({
 
 const styles = StyleSheet.create({
   reward: { alignItems: "center", paddingVertical: space.xs },
-  home: { flex: 1 },
   disc: {
     width: 136,
     height: 136,

@@ -148,7 +148,6 @@ export function RunPlayer({ start, onNext, reopen }: Props): ReactNode {
       }
     >
       {step?.pictureId && words}
-
       {question && (
         <AnswerInput
           question={question}
